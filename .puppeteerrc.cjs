@@ -1,0 +1,2 @@
+// Ace depends on Puppeteer. The conformance tests pass it the system Chromium.
+module.exports = { skipDownload: true };

@@ -1,0 +1,25 @@
+const transform = { '\\.(m?js|tsx?)$': 'babel-jest' };
+
+module.exports = {
+  // The first render of the app transforms React Native, which exceeds the 5 s default.
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/test/unit'],
+      transform,
+    },
+    {
+      displayName: 'integration',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      roots: ['<rootDir>/test/integration'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform,
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|standard-navigation))',
+      ],
+    },
+  ],
+};
