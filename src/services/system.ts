@@ -71,7 +71,7 @@ export interface SoftKeyboard {
   addHeightListener(listener: (height: number) => void): Unsubscribe;
 }
 
-export type BookFontFileName = 'Andika-Regular.ttf' | 'BIZUDGothic-Regular.ttf';
+export type BookFontFileName = 'Andika.ttf' | 'BIZUDGothic-Regular.ttf';
 
 export interface BundledFonts {
   /** Reads a file of assets/fonts/ from the app bundle. */
