@@ -1,0 +1,20 @@
+import { concatBytes, createDataView, encodeAscii, encodeUint32s } from '@/media/bytes';
+
+import { BOX_HEADER_BYTE_LENGTH } from './boxes';
+
+export function encodeBoxHeader(type: string, payloadByteLength: number): Uint8Array {
+  const header = new Uint8Array(BOX_HEADER_BYTE_LENGTH);
+  createDataView(header).setUint32(0, BOX_HEADER_BYTE_LENGTH + payloadByteLength);
+  header.set(encodeAscii(type), 4);
+  return header;
+}
+
+export function encodeBox(type: string, parts: readonly Uint8Array[]): Uint8Array {
+  const payloadByteLength = parts.reduce((total, part) => total + part.length, 0);
+  return concatBytes([encodeBoxHeader(type, payloadByteLength), ...parts]);
+}
+
+/** Encodes a box whose payload starts with version 0 and 24 bits of flags. */
+export function encodeFullBox(type: string, parts: readonly Uint8Array[], flags = 0): Uint8Array {
+  return encodeBox(type, [encodeUint32s([flags]), ...parts]);
+}
