@@ -70,8 +70,12 @@ export function encodeUint32s(values: readonly number[]): Uint8Array {
   return bytes;
 }
 
+export function sumByteLengths(parts: readonly Uint8Array[]): number {
+  return parts.reduce((total, part) => total + part.length, 0);
+}
+
 export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
+  const bytes = new Uint8Array(sumByteLengths(parts));
   let offset = 0;
   for (const part of parts) {
     bytes.set(part, offset);

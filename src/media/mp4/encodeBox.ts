@@ -1,4 +1,10 @@
-import { concatBytes, createDataView, encodeAscii, encodeUint32s } from '@/media/bytes';
+import {
+  concatBytes,
+  createDataView,
+  encodeAscii,
+  encodeUint32s,
+  sumByteLengths,
+} from '@/media/bytes';
 
 import { BOX_HEADER_BYTE_LENGTH } from './boxes';
 
@@ -10,8 +16,7 @@ export function encodeBoxHeader(type: string, payloadByteLength: number): Uint8A
 }
 
 export function encodeBox(type: string, parts: readonly Uint8Array[]): Uint8Array {
-  const payloadByteLength = parts.reduce((total, part) => total + part.length, 0);
-  return concatBytes([encodeBoxHeader(type, payloadByteLength), ...parts]);
+  return concatBytes([encodeBoxHeader(type, sumByteLengths(parts)), ...parts]);
 }
 
 /** Encodes a box whose payload starts with version 0 and 24 bits of flags. */
