@@ -1,0 +1,41 @@
+import type { BookDocument } from '@/domain/book';
+import type { BookFailureReason } from '@/storage/BookAccessError';
+import type { LibraryEntry } from '@/storage/bookSummary';
+
+/** `missing`: the library has no such book, for example after its deletion. */
+export interface BookFailure {
+  outcome: 'failed';
+  reason: BookFailureReason | 'missing';
+}
+
+/** `isRestored` is true once, when the newest save was damaged and the one before was loaded. */
+export type OpenResult =
+  { outcome: 'opened'; document: BookDocument; isRestored: boolean } | BookFailure;
+export type SaveResult = { outcome: 'saved'; document: BookDocument } | BookFailure;
+export type DeleteResult = { outcome: 'deleted' } | { outcome: 'failed'; reason: 'storage' };
+
+export interface LibraryContent {
+  loadStatus: 'loading' | 'loaded' | 'failed';
+  /** Most recently edited first, unreadable books last. */
+  entries: LibraryEntry[];
+  /** The opened books by id. A document changes only after it has been saved. */
+  documents: Record<string, BookDocument>;
+  /** The books that had files in their capture directory at start-up. */
+  captureBookIds: string[];
+}
+
+/** Actions on one book run in the order of their calls. A storage fault never rejects. */
+export interface BookActions {
+  /** Reads the library once. A call after a failure tries again. */
+  loadLibrary(): Promise<void>;
+  openBook(bookId: string): Promise<OpenResult>;
+  /** A second call with the same id keeps and returns the stored book. */
+  createBook(document: BookDocument): Promise<SaveResult>;
+  /** `change` receives the latest document. When it returns that object, nothing is written. */
+  updateBook(bookId: string, change: (document: BookDocument) => BookDocument): Promise<SaveResult>;
+  deleteBook(bookId: string): Promise<DeleteResult>;
+  /** Removes those of `localPaths` that the saved book does not refer to. */
+  removeUnreferencedFiles(bookId: string, localPaths: string[]): Promise<void>;
+}
+
+export type LibraryState = LibraryContent & BookActions;
