@@ -5,3 +5,5 @@ declare class TextEncoder {
 }
 
 declare const performance: { now(): number };
+
+declare function atob(base64: string): string;

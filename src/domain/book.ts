@@ -117,6 +117,8 @@ export interface DetachedClip {
   matchKey: string;
   previousMatchKey: string;
   nextMatchKey: string;
+  /** Start offset of the phrase when the clip was detached; separates identical passages. */
+  phraseStart: number;
 }
 
 export interface ByteRange {
