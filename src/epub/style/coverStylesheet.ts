@@ -1,0 +1,85 @@
+import type { BookDocument } from '@/domain/book';
+import { clampNumber } from '@/domain/clampNumber';
+import { getCoverItem } from '@/domain/mediaItems';
+import { getCoverColors } from '@/epub/coverColors';
+
+import { type FontUrls, renderFontFaces } from './stylesheet';
+import { getTextLayout, type TextLayout } from './textLayout';
+import { ID_SPECIFICITY } from './themeOverrides';
+import { renderTypographyRules, VERTICAL_WRITING_DECLARATIONS } from './typographyRules';
+
+const MIN_TITLE_SIZE_EM = 0.75;
+const MAX_TITLE_SIZE_EM = 2.2;
+/** The area that the title's characters may cover, in square em. */
+const TITLE_AREA = { withPicture: 26, withoutPicture: 56 };
+const CHARACTER_WIDTH_EM = { en: 0.55, ja: 1 };
+
+/** A sun and two hills. */
+const SCENERY_LAYERS = `radial-gradient(circle at 86% 9%, rgba(255, 255, 255, 0.08) 4.2em, rgba(255, 255, 255, 0) 4.25em),
+    radial-gradient(78% 20% at 14% 104%, rgba(0, 0, 0, 0.2) 99.4%, rgba(0, 0, 0, 0)),
+    radial-gradient(82% 26% at 94% 106%, rgba(255, 255, 255, 0.07) 99.4%, rgba(255, 255, 255, 0))`;
+
+const VERTICAL_TITLE_RULES = `
+.cover-text {
+  ${VERTICAL_WRITING_DECLARATIONS}
+  width: auto;
+  height: 62vh;
+}
+.cover h1 { text-align: start; }
+.cover-stroke { width: 0.4em; height: 3.2em; margin: 0.2em 0.6em 0 0.9em; }
+.cover p { text-align: end; }`;
+
+function getTitleSizeEm(title: string, layout: TextLayout, hasPicture: boolean): string {
+  const area = hasPicture ? TITLE_AREA.withPicture : TITLE_AREA.withoutPicture;
+  const sizeEm = Math.sqrt(area / (title.length * CHARACTER_WIDTH_EM[layout.language]));
+  return clampNumber(sizeEm, MIN_TITLE_SIZE_EM, MAX_TITLE_SIZE_EM).toFixed(2);
+}
+
+/** The page is horizontal in every book. A vertical book without a picture gets a vertical title. */
+export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<FontUrls>): string {
+  const { book } = document;
+  const layout = getTextLayout(document);
+  const colors = getCoverColors(book.id);
+  const hasPicture = getCoverItem(document) !== null;
+  return `${renderFontFaces(fontUrls)}${renderTypographyRules(layout)}
+body { margin: 0; }
+.cover {
+  writing-mode: horizontal-tb;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  box-sizing: border-box;
+  width: min(92vw, 72vh);
+  max-width: 100%;
+  min-height: 92vh;
+  margin: 3vh auto 0;
+  padding: 1.4em;
+  border-radius: 1.2em;
+  background-color: ${colors.gradientEnd};
+  color: ${colors.text};
+  font-size: max(0.7em, min(4.9vw, 2.9vh));
+  break-inside: avoid;
+}
+.cover${ID_SPECIFICITY} {
+  background-image: ${SCENERY_LAYERS},
+    linear-gradient(${colors.gradientStart}, ${colors.gradientEnd}) !important;
+  -webkit-text-fill-color: ${colors.text};
+}
+.cover-picture { max-width: 100%; margin-bottom: 1.2em; }
+.cover img {
+  display: block;
+  width: 100%;
+  height: auto;
+  border-radius: 0.6em;
+  background-color: ${colors.text};
+  box-shadow: 0 0 0 0.22em ${colors.text}, 0 0.6em 1.4em rgba(0, 0, 0, 0.4);
+}
+.cover-text { width: 100%; }
+.cover h1, .cover p { margin: 0; text-align: center; text-indent: 0; text-wrap: balance; }
+.cover h1 { font-size: ${getTitleSizeEm(book.title, layout, hasPicture)}em; line-height: 1.35; }
+.cover p { font-size: 0.9em; line-height: 1.4; }
+.cover-stroke { width: 3.2em; height: 0.4em; margin: 0.8em auto; border-radius: 0.2em; }
+.cover-stroke${ID_SPECIFICITY} { background-image: linear-gradient(${colors.stroke}, ${colors.stroke}) !important; }
+${layout.isVertical && !hasPicture ? VERTICAL_TITLE_RULES : ''}`;
+}

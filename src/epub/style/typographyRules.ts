@@ -1,0 +1,35 @@
+import type { BookLanguage } from '@/domain/book';
+
+import type { TextLayout } from './textLayout';
+
+const JAPANESE_FONT_FAMILIES =
+  '"BIZ UDGothic", "Hiragino Sans", "Hiragino Kaku Gothic ProN", "Noto Sans CJK JP", sans-serif';
+
+const LANGUAGE_DECLARATIONS: Record<BookLanguage, string> = {
+  en: `font-family: Andika, ${JAPANESE_FONT_FAMILIES};
+  letter-spacing: 0.05em;
+  word-spacing: 0.18em;`,
+  ja: `font-family: ${JAPANESE_FONT_FAMILIES};
+  -epub-line-break: strict;
+  -webkit-line-break: strict;
+  line-break: strict;`,
+};
+
+export const VERTICAL_WRITING_DECLARATIONS = `-epub-writing-mode: vertical-rl;
+  -webkit-writing-mode: vertical-rl;
+  writing-mode: vertical-rl;`;
+
+/** Sets no colours, since those belong to the reader's theme. */
+export function renderTypographyRules(layout: TextLayout): string {
+  return `body {
+  ${LANGUAGE_DECLARATIONS[layout.language]}
+  font-size: 1.2em;
+  line-height: ${layout.hasRuby ? 2.3 : 1.9};
+  word-break: ${layout.isSpacedOut ? 'keep-all' : 'normal'};
+  overflow-wrap: break-word;
+  -epub-hyphens: none;
+  -webkit-hyphens: none;
+  hyphens: none;
+}
+rt { font-family: ${JAPANESE_FONT_FAMILIES}; font-size: 0.5em; font-weight: normal; letter-spacing: 0; }`;
+}
