@@ -1,0 +1,32 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '@/services/Services';
+
+import { createBuildStore, type BuildStore } from './buildStore';
+import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { createModalQueueStore, type ModalQueueState } from './modalQueueStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
+import { createStartupStore, type StartupState } from './startupStore';
+import { createToastStore, type ToastState } from './toastStore';
+
+/** The stores that live as long as the app. */
+export interface AppStores {
+  build: BuildStore;
+  library: LibraryStore;
+  modalQueue: StoreApi<ModalQueueState>;
+  settings: StoreApi<SettingsState>;
+  startup: StoreApi<StartupState>;
+  toasts: StoreApi<ToastState>;
+}
+
+export function createAppStores(services: Services): AppStores {
+  const library = createLibraryStore(services);
+  return {
+    build: createBuildStore(services, library),
+    library,
+    modalQueue: createModalQueueStore(),
+    settings: createSettingsStore(services.keyValueStore),
+    startup: createStartupStore(services, library),
+    toasts: createToastStore(),
+  };
+}
