@@ -1,0 +1,129 @@
+import type { TFunction } from 'i18next';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Cover, THUMBNAIL_SHAPE } from '@/components/Cover';
+import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
+import type { StatusTone } from '@/components/statusTones';
+import type { BookStatus } from '@/domain/book';
+import { formatDuration } from '@/i18n/formatters';
+import type { BookSummary, LibraryEntry } from '@/storage/bookSummary';
+import { SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+
+const PROGRESS_BAR_WIDTH = 44;
+
+const STATUS_TONES: Record<BookStatus, StatusTone> = {
+  draft: 'neutral',
+  recorded: 'info',
+  built: 'success',
+  stale: 'warning',
+};
+
+export function getEntryTitle(t: TFunction, entry: LibraryEntry): string {
+  return entry.isReadable ? entry.summary.title : t('library.unreadable.title');
+}
+
+/** Returns the content of BookDetails as one screen reader label. */
+export function getEntryLabel(t: TFunction, entry: LibraryEntry): string {
+  const details = entry.isReadable
+    ? [
+        entry.summary.author,
+        t(`library.status.${entry.summary.status}`),
+        t('common.recordedCount', {
+          recordedCount: entry.summary.recordedPhraseCount,
+          phraseCount: entry.summary.spokenPhraseCount,
+        }),
+      ]
+    : [t(`library.unreadable.${entry.reason}`)];
+  return [getEntryTitle(t, entry), ...details].filter((part) => part !== '').join(', ');
+}
+
+/** The cover and the text of a library row. */
+export function BookDetails({ entry }: { entry: LibraryEntry }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = getEntryTitle(t, entry);
+  const subtitle = entry.isReadable
+    ? entry.summary.author
+    : t(`library.unreadable.${entry.reason}`);
+  return (
+    <>
+      {entry.isReadable ? (
+        <Cover
+          bookId={entry.id}
+          title={title}
+          coverPath={entry.summary.coverPath}
+          size="thumbnail"
+        />
+      ) : (
+        <View style={styles.unreadableCover}>
+          <Icon glyph={FileExclamationPoint} color="errorText" size="large" />
+        </View>
+      )}
+      <View style={styles.textColumn}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== '' && (
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={entry.isReadable ? 1 : undefined}
+          >
+            {subtitle}
+          </AppText>
+        )}
+        {entry.isReadable && <StatusLine summary={entry.summary} />}
+      </View>
+    </>
+  );
+}
+
+function StatusLine({ summary }: { summary: BookSummary }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { status, recordedPhraseCount, spokenPhraseCount, durationMs } = summary;
+  const isComplete = status !== 'draft' && recordedPhraseCount === spokenPhraseCount;
+  return (
+    <View style={styles.statusLine}>
+      <Badge label={t(`library.status.${status}`)} tone={STATUS_TONES[status]} />
+      {!isComplete && (
+        <ProgressBar
+          label={t('common.recordingProgress')}
+          fraction={recordedPhraseCount / Math.max(1, spokenPhraseCount)}
+          style={styles.progress}
+        />
+      )}
+      <AppText variant="count" color="secondaryText">
+        {isComplete
+          ? `${t('common.phraseCount', { count: spokenPhraseCount })} · ${formatDuration(durationMs)}`
+          : `${recordedPhraseCount} / ${spokenPhraseCount}`}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  unreadableCover: {
+    ...THUMBNAIL_SHAPE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.track,
+  },
+  textColumn: { flex: 1, gap: SPACING.xxs },
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+  progress: { flexGrow: 1, flexBasis: PROGRESS_BAR_WIDTH / 2, maxWidth: PROGRESS_BAR_WIDTH },
+}));

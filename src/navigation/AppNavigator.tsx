@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { RouteParameters } from '@/routes';
+import { LibraryScreen } from '@/screens/LibraryScreen';
+import { useColors, useScheme } from '@/theme/useTheme';
+
+const Stack = createNativeStackNavigator<RouteParameters>();
+
+export function AppNavigator(): ReactElement {
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const backgroundColor = useColors().background;
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          contentStyle: { backgroundColor },
+          // A full-screen back swipe would take over the slider and the vertical page's scrolling.
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        <Stack.Screen name="Library" component={LibraryScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
