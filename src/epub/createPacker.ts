@@ -1,3 +1,4 @@
+import { createBufferedFile } from '@/media/bufferedFile';
 import { computeCrc32 } from '@/media/crc32';
 import type { PackedEpub, Packer } from '@/services/Packer';
 
@@ -7,7 +8,6 @@ import { BuildError } from './packing/BuildError';
 import { createWorkReporter, getTotalWork, throwIfAborted } from './packing/buildProgress';
 import { appendMediaFile } from './packing/mediaFiles';
 import { type BuildPlan, type PackerServices, planBuild } from './packing/planBuild';
-import { createBufferedFile } from './zip/bufferedFile';
 import { createZipAppender } from './zip/zipAppender';
 
 export function createPacker(services: PackerServices): Packer {

@@ -6,6 +6,13 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 /** Large enough to amortise a native call, small enough to checksum within a few frames. */
 export const CHUNK_BYTE_LENGTH = 768 * 1024;
 
+export function splitIntoChunks({ offset, byteLength }: ByteRange): ByteRange[] {
+  return Array.from({ length: Math.ceil(byteLength / CHUNK_BYTE_LENGTH) }, (_, index) => ({
+    offset: offset + index * CHUNK_BYTE_LENGTH,
+    byteLength: Math.min(CHUNK_BYTE_LENGTH, byteLength - index * CHUNK_BYTE_LENGTH),
+  }));
+}
+
 /** Passes `range` to `onChunk` in order, and lets the event loop run between chunks. */
 export async function readFileChunks(
   fileSystem: FileSystem,
@@ -13,12 +20,10 @@ export async function readFileChunks(
   range: ByteRange,
   onChunk: (bytes: Uint8Array, endOffset: number) => Promise<void> | void,
 ): Promise<void> {
-  const rangeEnd = range.offset + range.byteLength;
-  for (let offset = range.offset; offset < rangeEnd; offset += CHUNK_BYTE_LENGTH) {
-    const endOffset = Math.min(offset + CHUNK_BYTE_LENGTH, rangeEnd);
+  for (const { offset, byteLength } of splitIntoChunks(range)) {
     // A timer can take a whole frame, so it elapses while the chunk is read and processed.
-    const timer = endOffset < rangeEnd ? yieldToEventLoop() : undefined;
-    await onChunk(await fileSystem.readRange(path, offset, endOffset - offset), endOffset);
+    const timer = yieldToEventLoop();
+    await onChunk(await fileSystem.readRange(path, offset, byteLength), offset + byteLength);
     await timer;
   }
 }

@@ -1,4 +1,4 @@
-import type { BufferedFile } from '@/epub/zip/bufferedFile';
+import type { BufferedFile } from '@/media/bufferedFile';
 import type { FileSystem } from '@/services/FileSystem';
 
 /** Where the files named by a document's localPath values are read from. */

@@ -1,5 +1,5 @@
 import type { AudioFormat, BookDocument, Clip } from '@/domain/book';
-import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
+import { getClipsByPhraseId, getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 import type { ClipTiming } from '@/epub/clipTiming';
 import { findFormatMismatch, getDurationMs } from '@/media/audio/aac';
 
@@ -21,7 +21,7 @@ export interface TimedClip extends ClipTiming {
  * @throws BuildError when a spoken phrase has no clip, or a clip's format is not the first clip's.
  */
 export function getClipTimings(document: BookDocument): TimedClip[] {
-  const clipByPhraseId = new Map(document.clips.map((clip) => [clip.phraseId, clip]));
+  const clipByPhraseId = getClipsByPhraseId(document);
   const timedClips: TimedClip[] = [];
   let packetIndex = 0;
 

@@ -1,7 +1,7 @@
 import type { ByteRange } from '@/domain/book';
+import type { BufferedFile } from '@/media/bufferedFile';
 import { concatBytes, sliceBytes } from '@/media/bytes';
 
-import type { BufferedFile } from './bufferedFile';
 import {
   encodeCentralHeader,
   encodeEndRecord,

@@ -1,4 +1,5 @@
 import type { AudioFormat, ByteRange } from '@/domain/book';
+import { getSampleRuns } from '@/media/mp4/sampleTable';
 
 /** Where a file stores its raw AAC packets. The arrays are parallel and in decoding order. */
 export interface PacketTable {
@@ -21,20 +22,6 @@ export function slicePacketTable(table: PacketTable, range: PacketRange): Packet
   };
 }
 
-/** Merges adjacent packets into byte ranges, so that they are copied together. */
 export function getPacketRuns(table: PacketTable): ByteRange[] {
-  const { packetOffsets, packetSizes } = table;
-  const runs: ByteRange[] = [];
-  let run: ByteRange | undefined;
-  for (let index = 0; index < packetSizes.length; index++) {
-    const offset = packetOffsets[index] ?? 0;
-    const size = packetSizes[index] ?? 0;
-    if (run && run.offset + run.byteLength === offset) {
-      run.byteLength += size;
-    } else {
-      run = { offset, byteLength: size };
-      runs.push(run);
-    }
-  }
-  return runs;
+  return getSampleRuns({ offsets: table.packetOffsets, sizes: table.packetSizes });
 }

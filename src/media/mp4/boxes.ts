@@ -2,6 +2,7 @@
 import { readAscii, readUint } from '@/media/bytes';
 import { MediaFormatError } from '@/media/MediaFormatError';
 
+export const BOX_TYPE_OFFSET = 4;
 export const BOX_HEADER_BYTE_LENGTH = 8;
 export const LARGE_BOX_HEADER_BYTE_LENGTH = 16;
 
@@ -28,7 +29,7 @@ export function parseBoxHeader(
   offset: number,
   maxByteLength: number,
 ): BoxHeader {
-  const type = readAscii(bytes, offset + 4, 4);
+  const type = readAscii(bytes, offset + BOX_TYPE_OFFSET, 4);
   let byteLength = readUint(bytes, offset, 4);
   let headerByteLength = BOX_HEADER_BYTE_LENGTH;
   if (byteLength === SIZE_IN_64_BITS) {

@@ -6,12 +6,12 @@ import {
   sumByteLengths,
 } from '@/media/bytes';
 
-import { BOX_HEADER_BYTE_LENGTH } from './boxes';
+import { BOX_HEADER_BYTE_LENGTH, BOX_TYPE_OFFSET } from './boxes';
 
 export function encodeBoxHeader(type: string, payloadByteLength: number): Uint8Array {
   const header = new Uint8Array(BOX_HEADER_BYTE_LENGTH);
   createDataView(header).setUint32(0, BOX_HEADER_BYTE_LENGTH + payloadByteLength);
-  header.set(encodeAscii(type), 4);
+  header.set(encodeAscii(type), BOX_TYPE_OFFSET);
   return header;
 }
 

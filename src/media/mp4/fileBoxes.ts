@@ -1,9 +1,11 @@
+import type { ByteRange } from '@/domain/book';
 import { hasSignature } from '@/media/bytes';
 import { MediaFormatError } from '@/media/MediaFormatError';
 import type { FileSystem } from '@/services/FileSystem';
 
 import {
   BOX_HEADER_BYTE_LENGTH,
+  BOX_TYPE_OFFSET,
   type BoxHeader,
   LARGE_BOX_HEADER_BYTE_LENGTH,
   parseBoxHeader,
@@ -20,14 +22,19 @@ export interface FileBox extends BoxHeader {
 }
 
 export interface Mp4Layout {
+  fileByteLength: number;
   fileBoxes: FileBox[];
-  /** The payload of `moov`, and its offset in the file. */
+  /** The `moov` among `fileBoxes`. */
+  movieBox: FileBox;
   moviePayload: Uint8Array;
-  moviePayloadOffset: number;
+}
+
+export function getPayloadRange({ offset, headerByteLength, byteLength }: FileBox): ByteRange {
+  return { offset: offset + headerByteLength, byteLength: byteLength - headerByteLength };
 }
 
 export function hasMp4Signature(firstBytes: Uint8Array): boolean {
-  return hasSignature(firstBytes, 'ftyp', 4);
+  return hasSignature(firstBytes, 'ftyp', BOX_TYPE_OFFSET);
 }
 
 /** Reads the top-level box headers and `moov`, wherever it is. Never reads media data. */
@@ -37,20 +44,19 @@ export async function readMp4Layout(
   fileByteLength: number,
 ): Promise<Mp4Layout> {
   const fileBoxes = await readFileBoxes(fileSystem, path, fileByteLength);
-  const movie = fileBoxes.find((box) => box.type === 'moov');
-  if (!movie || movie.byteLength === movie.headerByteLength) {
-    throw new MediaFormatError('malformed', 'required box moov is missing or empty');
+  const movieBox = fileBoxes.find((box) => box.type === 'moov');
+  if (!movieBox) {
+    throw new MediaFormatError('malformed', 'required box moov is missing');
   }
-  if (movie.byteLength > MAX_MOVIE_BYTE_LENGTH) {
+  if (movieBox.byteLength > MAX_MOVIE_BYTE_LENGTH) {
     throw new MediaFormatError(
       'unsupported',
-      `moov byteLength ${movie.byteLength} exceeds ${MAX_MOVIE_BYTE_LENGTH}`,
+      `moov byteLength ${movieBox.byteLength} exceeds ${MAX_MOVIE_BYTE_LENGTH}`,
     );
   }
-  const moviePayloadOffset = movie.offset + movie.headerByteLength;
-  const payloadByteLength = movie.byteLength - movie.headerByteLength;
-  const moviePayload = await fileSystem.readRange(path, moviePayloadOffset, payloadByteLength);
-  return { fileBoxes, moviePayload, moviePayloadOffset };
+  const { offset, byteLength } = getPayloadRange(movieBox);
+  const moviePayload = await fileSystem.readRange(path, offset, byteLength);
+  return { fileByteLength, fileBoxes, movieBox, moviePayload };
 }
 
 async function readFileBoxes(

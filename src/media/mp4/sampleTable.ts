@@ -1,4 +1,5 @@
 /** Locates a track's samples from `stsz`, `stsc` and `stco` or `co64`: ISO/IEC 14496-12, 8.7. */
+import type { ByteRange } from '@/domain/book';
 import { createDataView, readUint, sliceBytes } from '@/media/bytes';
 import { MediaFormatError } from '@/media/MediaFormatError';
 
@@ -44,6 +45,23 @@ export function parseSampleTable(boxes: readonly Box[], fileByteLength: number):
     );
   }
   return { offsets, sizes };
+}
+
+/** Merges adjacent samples into byte ranges, so that they are read or written together. */
+export function getSampleRuns({ offsets, sizes }: SampleTable): ByteRange[] {
+  const runs: ByteRange[] = [];
+  let run: ByteRange | undefined;
+  for (let index = 0; index < sizes.length; index++) {
+    const offset = offsets[index] ?? 0;
+    const size = sizes[index] ?? 0;
+    if (run && run.offset + run.byteLength === offset) {
+      run.byteLength += size;
+    } else {
+      run = { offset, byteLength: size };
+      runs.push(run);
+    }
+  }
+  return runs;
 }
 
 /** Splits a payload of version and flags, an entry count, and entries of one size. */

@@ -1,6 +1,7 @@
-import { CHUNK_BYTE_LENGTH, verifyByteLength } from '@/media/fileChunks';
-import { yieldToEventLoop } from '@/media/yieldToEventLoop';
 import type { FileSystem } from '@/services/FileSystem';
+
+import { CHUNK_BYTE_LENGTH, verifyByteLength } from './fileChunks';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** A new file that is written in whole chunks. Await each call before making the next. */
 export interface BufferedFile {

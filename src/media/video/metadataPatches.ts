@@ -1,0 +1,63 @@
+/**
+ * Removes metadata from an MP4 or QuickTime file in place. Nothing moves, so sample offsets stay
+ * valid, and the frames are neither read nor written.
+ */
+import type { ByteRange } from '@/domain/book';
+import { CHUNK_BYTE_LENGTH } from '@/media/fileChunks';
+import { MediaFormatError } from '@/media/MediaFormatError';
+import { BOX_TYPE_OFFSET, parseBoxes } from '@/media/mp4/boxes';
+import { type FileBox, getPayloadRange, type Mp4Layout } from '@/media/mp4/fileBoxes';
+import { getSampleRuns, parseSampleTable } from '@/media/mp4/sampleTable';
+import { parseSampleTableBoxes, parseTracks } from '@/media/mp4/tracks';
+
+import { cleanMoviePayload, FREE_BOX_TYPE, isAudioOrVideo } from './cleanMovie';
+
+export interface FilePatch {
+  offset: number;
+  bytes: Uint8Array;
+}
+
+/** Returns the writes that remove the metadata. */
+export function createMetadataPatches(layout: Mp4Layout): FilePatch[] {
+  // An existing `free` box is erased too: an editor may have left an earlier `moov` in it.
+  const erasedBoxes = layout.fileBoxes.filter(
+    (box) => box !== layout.movieBox && box.type !== 'ftyp' && box.type !== 'mdat',
+  );
+  return [
+    ...createZeroPatches([...getMetadataSampleRanges(layout), ...erasedBoxes.map(getPayloadRange)]),
+    ...erasedBoxes.map((box) => ({ offset: box.offset + BOX_TYPE_OFFSET, bytes: FREE_BOX_TYPE })),
+    {
+      offset: getPayloadRange(layout.movieBox).offset,
+      bytes: cleanMoviePayload(layout.moviePayload),
+    },
+  ];
+}
+
+/** Erasing a track only unlists its samples, which would stay readable in `mdat`. */
+function getMetadataSampleRanges(layout: Mp4Layout): ByteRange[] {
+  const ranges = parseTracks(parseBoxes(layout.moviePayload))
+    .filter((track) => !isAudioOrVideo(track))
+    .map((track) => parseSampleTable(parseSampleTableBoxes(track), layout.fileByteLength))
+    .flatMap(getSampleRuns);
+
+  const dataBoxes = layout.fileBoxes.filter((box) => box.type === 'mdat');
+  const invalidRange = ranges.find((range) => !dataBoxes.some((box) => isInsideBox(range, box)));
+  if (invalidRange) {
+    const message = `sample at offset ${invalidRange.offset} is outside mdat`;
+    throw new MediaFormatError('malformed', message);
+  }
+  return ranges;
+}
+
+function isInsideBox(range: ByteRange, box: FileBox): boolean {
+  const { offset, byteLength } = getPayloadRange(box);
+  return range.offset >= offset && range.offset + range.byteLength <= offset + byteLength;
+}
+
+/** The patches share one buffer, so their memory does not depend on the size of the ranges. */
+function createZeroPatches(ranges: readonly ByteRange[]): FilePatch[] {
+  const zeros = new Uint8Array(CHUNK_BYTE_LENGTH);
+  return ranges
+    .flatMap(splitIntoChunks)
+    .map(({ offset, byteLength }) => ({ offset, bytes: zeros.subarray(0, byteLength) }));
+}
