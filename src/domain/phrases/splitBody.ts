@@ -35,10 +35,17 @@ function filterValidOffsets(line: Line, offsets: number[], rubySpans: TextRange[
   return isPhraseSpoken ? validOffsets : validOffsets.slice(0, -1);
 }
 
-function getLineBoundaries(line: Line, boundaries: ManualBoundary[]): ManualBoundary[] {
+/** Returns the `boundaries` in `line`, each moved past any trailing characters typed after it. */
+export function resolveLineBoundaries(line: Line, boundaries: ManualBoundary[]): ManualBoundary[] {
   const countBefore = (offset: number): number =>
     findPartitionPoint(boundaries.length, (index) => (boundaries[index]?.offset ?? 0) < offset);
-  return boundaries.slice(countBefore(line.start), countBefore(line.end));
+  const lineBoundaries = boundaries.slice(countBefore(line.start), countBefore(line.end));
+  if (lineBoundaries.length === 0) return [];
+  const resolveBoundary = createBoundaryResolver(line.text);
+  return lineBoundaries.map(({ offset, kind }) => ({
+    offset: line.start + resolveBoundary(offset - line.start),
+    kind,
+  }));
 }
 
 function applyManualBoundaries(
@@ -46,12 +53,10 @@ function applyManualBoundaries(
   offsets: number[],
   boundaries: ManualBoundary[],
 ): number[] {
-  const resolveBoundary = createBoundaryResolver(line.text);
   const adjustedOffsets = new Set(offsets);
-  for (const boundary of boundaries) {
-    const offset = resolveBoundary(boundary.offset - line.start);
-    if (boundary.kind === 'split') adjustedOffsets.add(offset);
-    else adjustedOffsets.delete(offset);
+  for (const { offset, kind } of boundaries) {
+    if (kind === 'split') adjustedOffsets.add(offset - line.start);
+    else adjustedOffsets.delete(offset - line.start);
   }
   return Array.from(adjustedOffsets).sort((left, right) => left - right);
 }
@@ -63,7 +68,7 @@ export function splitBody(document: BookDocument): TextRange[][] {
 
   return findNonBlankLines(document.book.bodyRaw).map((line) => {
     let offsets = filterValidOffsets(line, scanDelimiters(line.text), rubySpans);
-    const boundaries = getLineBoundaries(line, document.manualBoundaries);
+    const boundaries = resolveLineBoundaries(line, document.manualBoundaries);
     if (boundaries.length > 0) {
       const adjustedOffsets = applyManualBoundaries(line, offsets, boundaries);
       offsets = filterValidOffsets(line, adjustedOffsets, rubySpans);

@@ -4,7 +4,6 @@ export const INVISIBLE_CHARACTERS = String.raw`\x00-\x08\x0e-\x1f\x7f-\x84\x86-\
 const VISIBLE_CHARACTER = new RegExp(String.raw`[^\s\u200c-\u200d${INVISIBLE_CHARACTERS}]`);
 // Modifier letters are excluded: a line of ー is a separator and cannot be read aloud.
 const LETTER_OR_DIGIT = /[\p{Lu}\p{Ll}\p{Lt}\p{Lo}\p{N}]/u;
-const KANJI = /[\p{Script=Han}〆]/u;
 const KANA_OR_KANJI = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u;
 
 export function isBlankText(text: string): boolean {
@@ -13,10 +12,6 @@ export function isBlankText(text: string): boolean {
 
 export function hasLetterOrDigit(text: string): boolean {
   return LETTER_OR_DIGIT.test(text);
-}
-
-export function hasKanji(text: string): boolean {
-  return KANJI.test(text);
 }
 
 export function hasKanaOrKanji(text: string): boolean {

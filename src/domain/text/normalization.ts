@@ -1,0 +1,40 @@
+import { INVISIBLE_CHARACTERS } from './characters';
+import { LINE_BREAK } from './lines';
+import {
+  applyReplacements,
+  findDeletions,
+  findReplacements,
+  type ReplacementFinder,
+} from './replacements';
+
+const LONE_SURROGATE = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+const INVISIBLE_RUN = new RegExp(`[${INVISIBLE_CHARACTERS}]+`, 'g');
+/** Joiners shape emoji and some scripts, but have no effect after Latin or Japanese text. */
+const REDUNDANT_JOINER =
+  /(?<![^\s!-\u024f\u2010-\u2027\u3000-\u9fff\uff00-\uffef])[\u200c-\u200d]+/g;
+const SPECIAL_SPACE = /[\xa0\u2000-\u200a\u202f\u205f]/g;
+/** NFC is limited to these, because it also replaces the compatibility ideographs used in names. */
+const DECOMPOSED_CHARACTER = /[ぁ-ヾ][\u3099-\u309a]|[A-Za-z\xc0-\u024f][\u0300-\u036f]+/g;
+/** Text copied from a PDF has Kangxi radicals in place of kanji, and ligatures such as U+FB01. */
+const PRESENTATION_FORM = /[\u2f00-\u2fd5\ufb00-\ufb06]/g;
+
+/** Returns the normalization steps in order; each one reads the output of the one before. */
+export function getNormalizationSteps(options: { isMultiline: boolean }): ReplacementFinder[] {
+  return [
+    (text) => findDeletions(text, LONE_SURROGATE),
+    (text) => findDeletions(text, INVISIBLE_RUN),
+    (text) => findReplacements(text, LINE_BREAK, () => (options.isMultiline ? '\n' : ' ')),
+    (text) => findReplacements(text, SPECIAL_SPACE, () => ' '),
+    (text) => findReplacements(text, PRESENTATION_FORM, (form) => form.normalize('NFKC')),
+    (text) => findDeletions(text, REDUNDANT_JOINER),
+    (text) => findReplacements(text, DECOMPOSED_CHARACTER, (sequence) => sequence.normalize('NFC')),
+  ];
+}
+
+export function normalizeText(text: string, options: { isMultiline: boolean }): string {
+  return getNormalizationSteps(options).reduce(
+    (currentText, findStepReplacements) =>
+      applyReplacements(currentText, findStepReplacements(currentText)),
+    text,
+  );
+}
