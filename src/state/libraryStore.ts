@@ -5,6 +5,7 @@ import { createBookRepository } from '@/storage/bookRepository';
 
 import { createBookActions } from './library/bookActions';
 import type { LibraryState } from './library/libraryState';
+import { createMediaActions } from './library/mediaActions';
 
 export type LibraryStore = StoreApi<LibraryState>;
 
@@ -24,6 +25,7 @@ export function createLibraryStore({
       documents: {},
       captureBookIds: [],
       ...bookActions,
+      ...createMediaActions(fileSystem, bookActions),
     };
   });
 }

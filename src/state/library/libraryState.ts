@@ -1,6 +1,8 @@
 import type { BookDocument } from '@/domain/book';
+import type { MediaFile, MediaRefusal } from '@/domain/mediaItems';
 import type { BookFailureReason } from '@/storage/BookAccessError';
 import type { LibraryEntry } from '@/storage/bookSummary';
+import type { MediaImportError } from '@/storage/mediaImportError';
 
 /** `missing`: the library has no such book, for example after its deletion. */
 export interface BookFailure {
@@ -13,6 +15,13 @@ export type OpenResult =
   { outcome: 'opened'; document: BookDocument; isRestored: boolean } | BookFailure;
 export type SaveResult = { outcome: 'saved'; document: BookDocument } | BookFailure;
 export type DeleteResult = { outcome: 'deleted' } | { outcome: 'failed'; reason: 'storage' };
+
+export type MediaRole = 'cover' | 'body';
+export type ImportRefusal = MediaRefusal | Exclude<MediaImportError['reason'], 'storage'>;
+export type ImportResult =
+  | { outcome: 'imported'; mediaItem: MediaFile }
+  | { outcome: 'refused'; reason: ImportRefusal }
+  | BookFailure;
 
 export interface LibraryContent {
   loadStatus: 'loading' | 'loaded' | 'failed';
@@ -38,4 +47,16 @@ export interface BookActions {
   removeUnreferencedFiles(bookId: string, localPaths: string[]): Promise<void>;
 }
 
-export type LibraryState = LibraryContent & BookActions;
+export interface MediaActions {
+  /** Consumes the file at `pickedPath`. After any outcome but `imported`, the book is unchanged. */
+  importMedia(
+    bookId: string,
+    pickedPath: string,
+    role: MediaRole,
+    onProgress?: (fraction: number) => void,
+  ): Promise<ImportResult>;
+  /** Removes a body item or the cover, and its file once the book is saved. */
+  removeMedia(bookId: string, mediaId: string): Promise<SaveResult>;
+}
+
+export type LibraryState = LibraryContent & BookActions & MediaActions;
