@@ -3,7 +3,7 @@
  * valid, and the frames are neither read nor written.
  */
 import type { ByteRange } from '@/domain/book';
-import { CHUNK_BYTE_LENGTH } from '@/media/fileChunks';
+import { CHUNK_BYTE_LENGTH, splitIntoChunks } from '@/media/fileChunks';
 import { MediaFormatError } from '@/media/MediaFormatError';
 import { BOX_TYPE_OFFSET, parseBoxes } from '@/media/mp4/boxes';
 import { type FileBox, getPayloadRange, type Mp4Layout } from '@/media/mp4/fileBoxes';
