@@ -1,0 +1,1 @@
+export const PLATFORMS = ['ios', 'android'] as const;
