@@ -1,0 +1,16 @@
+import type { KeepAwake } from '@/services/system';
+
+export interface FakeKeepAwake extends KeepAwake {
+  isEnabled(): boolean;
+}
+
+export function createFakeKeepAwake(): FakeKeepAwake {
+  let isCurrentlyEnabled = false;
+
+  return {
+    setEnabled(isEnabled) {
+      isCurrentlyEnabled = isEnabled;
+    },
+    isEnabled: () => isCurrentlyEnabled,
+  };
+}
