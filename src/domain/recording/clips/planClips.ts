@@ -1,0 +1,42 @@
+import type { SpeechPresence } from '@/domain/book';
+
+import { getClipPolicy } from './clipPolicy';
+import { placeBoundaries } from './placeBoundaries';
+import type { Segment, TimeRange } from './segment';
+import { shortenSilence } from './shortenSilence';
+import { detectSpeech, getSpeechThresholdDb } from './speechDetection';
+
+/** A range of a capture that is to become a phrase's clip. */
+export interface ClipPlan extends TimeRange {
+  phraseId: string;
+  /** The clip is complete when the capture's audio reaches this time. At most endMs. */
+  requiredEndMs: number;
+  speechPresence: SpeechPresence;
+  /** ISO 8601. */
+  recordedAt: string;
+  /** False when the clip is kept only if its phrase has none. */
+  shouldReplace: boolean;
+}
+
+/** Decides which parts of a capture become clips. `segments` are in capture order. */
+export function planClips(segments: readonly Segment[]): ClipPlan[] {
+  const thresholdDb = getSpeechThresholdDb(segments);
+  const placedSegments = placeBoundaries(segments);
+
+  return segments.flatMap((segment, index) => {
+    const { phraseId, recordedAt } = segment;
+    const placedSegment = placedSegments[index] ?? segment;
+    const speechPresence = detectSpeech(placedSegment.samples, thresholdDb);
+    const policy = getClipPolicy(segment, speechPresence, phraseId === segments[0]?.phraseId);
+    if (policy === 'discard') {
+      return [];
+    }
+    const { startMs, endMs } =
+      thresholdDb !== null && speechPresence === 'speech'
+        ? shortenSilence(placedSegment, thresholdDb)
+        : placedSegment;
+    const requiredEndMs = Math.min(endMs, segment.endMs);
+    const shouldReplace = policy === 'keep';
+    return [{ phraseId, startMs, endMs, requiredEndMs, speechPresence, recordedAt, shouldReplace }];
+  });
+}

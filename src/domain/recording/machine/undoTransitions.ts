@@ -1,0 +1,47 @@
+import type { ClipReplacement } from '@/domain/recording/clips/attachClips';
+
+import { chainTransition, createTransition, type Effect, type Transition } from './effects';
+import { returnToIdle, stopPlayback } from './playbackTransitions';
+import { isBusy, selectPhrase, type RecordingState } from './recordingState';
+
+export function pressUndo(state: RecordingState): Transition {
+  return state.canRestoreClips
+    ? startBookUpdate(state, { type: 'restoreClips', replacements: state.undoReplacements })
+    : createTransition(state);
+}
+
+/** An empty `restoredPhraseIds` means that the book is unchanged. */
+export function handleUndoEnd(state: RecordingState, restoredPhraseIds: string[]): Transition {
+  const restoredIds = new Set(restoredPhraseIds);
+  const firstIndex = state.phrases.phraseIds.findIndex((phraseId) => restoredIds.has(phraseId));
+  if (firstIndex === -1) {
+    return returnToIdle({ ...state, notice: { kind: 'undoFailed' } });
+  }
+  const undoneState: RecordingState = {
+    ...selectPhrase(state, firstIndex),
+    notice: { kind: 'undone', phraseCount: restoredIds.size },
+  };
+  return chainTransition(setUndoReplacements(undoneState, []), returnToIdle);
+}
+
+/** Sets what Undo restores, and releases the files that it would have restored until now. */
+export function setUndoReplacements(
+  state: RecordingState,
+  undoReplacements: readonly ClipReplacement[],
+): Transition {
+  const nextState = { ...state, undoReplacements, canRestoreClips: undoReplacements.length > 0 };
+  const replacements = state.undoReplacements;
+  return replacements.length > 0
+    ? createTransition(nextState, { type: 'removeReplacedClips', replacements })
+    : createTransition(nextState);
+}
+
+/** Stops playback and runs `effect`, unless a capture or another update is in progress. */
+export function startBookUpdate(state: RecordingState, effect: Effect): Transition {
+  if (isBusy(state)) {
+    return createTransition(state);
+  }
+  return chainTransition(stopPlayback(state), (idleState) =>
+    createTransition({ ...idleState, activity: { kind: 'updatingBook' }, notice: null }, effect),
+  );
+}
