@@ -1,0 +1,24 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { clampNumber } from '@/domain/clampNumber';
+
+const LEVEL_HISTORY_LENGTH = 14;
+const METER_FLOOR_DB = -55;
+const METER_CEILING_DB = -10;
+
+/** Recent input levels from 0 to 1, oldest first. A store of its own, so only the meter renders. */
+export type LevelStore = StoreApi<{ levels: readonly number[] }>;
+
+export function createLevelStore(): LevelStore {
+  const levels: readonly number[] = new Array<number>(LEVEL_HISTORY_LENGTH).fill(0);
+  return createStore(() => ({ levels }));
+}
+
+export function appendLevel(store: LevelStore, levelDb: number): void {
+  const level = clampNumber((levelDb - METER_FLOOR_DB) / (METER_CEILING_DB - METER_FLOOR_DB), 0, 1);
+  store.setState(({ levels }) => ({ levels: [...levels.slice(1), level] }));
+}
+
+export function resetLevels(store: LevelStore): void {
+  store.setState(store.getInitialState());
+}

@@ -1,0 +1,114 @@
+import type { AudioFormat, BookDocument } from '@/domain/book';
+import {
+  attachClips,
+  type Attachment,
+  type ClipCandidate,
+} from '@/domain/recording/clips/attachClips';
+import { planClips, type ClipPlan } from '@/domain/recording/clips/planClips';
+import type { CaptureResult } from '@/domain/recording/machine/events';
+import { findFormatMismatch } from '@/media/audio/aac';
+import type { FileSystem } from '@/services/FileSystem';
+import type { LibraryStore } from '@/state/libraryStore';
+import { removeCaptureFiles } from '@/storage/capture/captureFiles';
+import { cutClips, hasClipAudio } from '@/storage/capture/cutClips';
+import { findAudioFile } from '@/storage/capture/findAudioFile';
+import type { Capture } from '@/storage/capture/journal';
+import { getBookDirectory } from '@/storage/fileLayout';
+
+export interface SaveOptions {
+  bookId: string;
+  libraryStore: LibraryStore;
+  fileSystem: FileSystem;
+  yieldControl(): Promise<void>;
+  onProgress?(fraction: number): void;
+}
+
+/**
+ * Cuts `capture` into clips, saves them in the book, and only then removes the capture. Never
+ * rejects: after a storage failure the book is unchanged and the capture is still on disk.
+ *
+ * @param isRecovery True when clips may have been recorded since the capture.
+ */
+export async function saveCapture(
+  capture: Capture,
+  isRecovery: boolean,
+  options: SaveOptions,
+): Promise<CaptureResult> {
+  try {
+    const result = await saveClips(capture, isRecovery, options);
+    await removeCaptureFiles(options.fileSystem, capture);
+    return result;
+  } catch {
+    return { outcome: 'failed' };
+  }
+}
+
+async function saveClips(
+  capture: Capture,
+  isRecovery: boolean,
+  options: SaveOptions,
+): Promise<CaptureResult> {
+  const { bookId, libraryStore, fileSystem, yieldControl } = options;
+  const opened = await libraryStore.getState().openBook(bookId);
+  if (opened.outcome === 'failed') {
+    throw new Error(`openBook failed for bookId ${bookId} with reason ${opened.reason}`);
+  }
+
+  const audioFile = await findAudioFile(fileSystem, capture.audioPath, yieldControl);
+  await yieldControl();
+  const allPlans = planClips(capture.segments);
+  const hasAudio = (plan: ClipPlan): boolean =>
+    audioFile !== null && hasClipAudio(audioFile, plan, capture.isComplete);
+  const plans = allPlans.filter(hasAudio);
+
+  let candidates: ClipCandidate[] = [];
+  if (audioFile && plans.length > 0) {
+    if (hasFormatConflict(opened.document, plans, audioFile.format)) {
+      return { outcome: 'formatMismatch' };
+    }
+    const bookDirectory = getBookDirectory(fileSystem, bookId);
+    candidates = await cutClips(fileSystem, audioFile, plans, { ...options, bookDirectory });
+  }
+
+  const { attachedClips, replacements } = await saveCandidates(candidates, isRecovery, options);
+  return {
+    outcome: 'saved',
+    savedPhraseIds: attachedClips.map((clip) => clip.phraseId),
+    replacements,
+    silentPhraseCount: plans.filter((plan) => plan.speechPresence === 'silent').length,
+    missingPhraseIds: allPlans.filter((plan) => !hasAudio(plan)).map((plan) => plan.phraseId),
+  };
+}
+
+/** True when a clip that stays in the book could not be concatenated with clips of `format`. */
+function hasFormatConflict(
+  document: BookDocument,
+  plans: readonly ClipPlan[],
+  format: AudioFormat,
+): boolean {
+  const replacingPlans = plans.filter((plan) => plan.shouldReplace);
+  const replacedPhraseIds = new Set(replacingPlans.map((plan) => plan.phraseId));
+  return document.clips.some(
+    (clip) => !replacedPhraseIds.has(clip.phraseId) && findFormatMismatch(format, clip.format),
+  );
+}
+
+/** Attaches the candidates to the latest document, and removes the files of all others. */
+async function saveCandidates(
+  candidates: readonly ClipCandidate[],
+  isRecovery: boolean,
+  { bookId, libraryStore }: SaveOptions,
+): Promise<Attachment> {
+  const { updateBook, removeUnreferencedFiles } = libraryStore.getState();
+  let attachment: Attachment | undefined;
+  const saved = await updateBook(bookId, (document) => {
+    attachment = attachClips(document, candidates, isRecovery);
+    return attachment.document;
+  });
+  const localPaths = candidates.map(({ clip }) => clip.localPath);
+  await removeUnreferencedFiles(bookId, localPaths);
+  if (saved.outcome === 'failed' || !attachment) {
+    throw new Error(`updateBook failed for bookId ${bookId}`);
+  }
+  return attachment;
+}
