@@ -10,7 +10,7 @@ import { BUTTON_LABEL_COLORS, useButtonVariantStyles } from './buttonVariants';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface BarButtonProps extends ButtonProps {
+export interface BarButtonProps extends ButtonProps {
   /** Shows the icon in a circle; `label` is then for screen readers only. */
   isIconOnly?: boolean;
 }

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { getCoverColors } from '@/epub/coverColors';
 import { useServices } from '@/state/AppContext';
-import { getBookFilePath } from '@/storage/fileLayout';
+import { getBookFileUrl } from '@/storage/bookFileUrl';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -33,7 +33,7 @@ export function Cover({ bookId, title, coverPath, size }: CoverProps): ReactElem
     <View aria-hidden style={[styles.cover, styles[size]]}>
       {coverPath !== null && coverPath !== failedPath ? (
         <Image
-          source={{ uri: fileSystem.getFileUrl(getBookFilePath(fileSystem, bookId, coverPath)) }}
+          source={{ uri: getBookFileUrl(fileSystem, bookId, coverPath) }}
           onError={() => setFailedPath(coverPath)}
           style={StyleSheet.absoluteFill}
         />

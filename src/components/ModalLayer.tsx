@@ -28,6 +28,8 @@ export interface ModalProps {
   isVisible: boolean;
   /** Called for a backdrop tap, Android's Back and the screen reader's escape gesture. */
   onClose(): void;
+  /** Called after the entry transition. On Android, `autoFocus` in a modal raises no keyboard. */
+  onShown?(): void;
   /** Called once the modal is gone. Navigate or open a system sheet from here. */
   onDismissed?(): void;
 }
@@ -43,6 +45,7 @@ interface ModalLayerProps extends ModalProps {
 export function ModalLayer({
   isVisible,
   onClose,
+  onShown,
   onDismissed,
   label,
   transition,
@@ -79,6 +82,7 @@ export function ModalLayer({
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
+      onModalShow={() => onShown?.()}
       style={[styles.layer, style]}
       {...animation}
       {...dismissalProps}

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/Services';
+import { createPageFiles, type PageFiles } from '@/storage/pageFiles';
 
 import { createBuildStore, type BuildStore } from './buildStore';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
@@ -14,6 +15,7 @@ export interface AppStores {
   build: BuildStore;
   library: LibraryStore;
   modalQueue: StoreApi<ModalQueueState>;
+  pageFiles: PageFiles;
   settings: StoreApi<SettingsState>;
   startup: StoreApi<StartupState>;
   toasts: StoreApi<ToastState>;
@@ -25,6 +27,7 @@ export function createAppStores(services: Services): AppStores {
     build: createBuildStore(services, library),
     library,
     modalQueue: createModalQueueStore(),
+    pageFiles: createPageFiles(services.fileSystem, services.bundledFonts),
     settings: createSettingsStore(services.keyValueStore),
     startup: createStartupStore(services, library),
     toasts: createToastStore(),

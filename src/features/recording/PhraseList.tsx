@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { getClipState, PhraseRow } from '@/components/PhraseRow';
+import { SectionCaption } from '@/components/SectionCaption';
+import { Touchable } from '@/components/Touchable';
+import type { BookDocument, Phrase } from '@/domain/book';
+import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
+import { SPACING } from '@/theme/metrics';
+
+import { useRecordingActions, useRecordingContext, useRecordingState } from './RecordingContext';
+
+/** Where the current row lands after a scroll, as a fraction of the list's height. */
+const CURRENT_ROW_POSITION = 0.2;
+
+/** The side pane's list. Rows subscribe singly, so a press re-renders two of them. */
+export function PhraseList({ document }: { document: BookDocument }): ReactElement {
+  const { store } = useRecordingContext();
+  const phrases = useMemo(() => getSpokenPhrases(document), [document]);
+  const listRef = useRef<FlashListRef<Phrase>>(null);
+
+  useEffect(
+    () =>
+      store.subscribe(({ currentPhraseNumber }, previousState) => {
+        if (currentPhraseNumber === previousState.currentPhraseNumber) return;
+        revealRow(listRef.current, currentPhraseNumber - 1);
+      }),
+    [store],
+  );
+
+  return (
+    <View style={styles.pane}>
+      <ListCaption />
+      <FlashList
+        ref={listRef}
+        data={phrases}
+        keyExtractor={(phrase) => phrase.id}
+        onLoad={() => revealRow(listRef.current, store.getState().currentPhraseNumber - 1)}
+        contentContainerStyle={styles.rows}
+        renderItem={({ item, index }) => <ListRow phrase={item} phraseNumber={index + 1} />}
+      />
+    </View>
+  );
+}
+
+function revealRow(list: FlashListRef<Phrase> | null, index: number): void {
+  if (list === null) return;
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  // The first and the last visible rows may be cut off.
+  if (index > startIndex && index < endIndex - 1) return;
+  void list.scrollToIndex({ index, viewPosition: CURRENT_ROW_POSITION });
+}
+
+function ListCaption(): ReactElement {
+  const { t } = useTranslation();
+  const recordedCount = useRecordingState((state) => state.recordedCount);
+  const phraseCount = useRecordingState((state) => state.phraseCount);
+  return (
+    <View style={styles.caption}>
+      <SectionCaption
+        title={t('recording.phrases')}
+        detail={t('common.recordedCount', { recordedCount, phraseCount })}
+      />
+    </View>
+  );
+}
+
+interface ListRowProps {
+  phrase: Phrase;
+  phraseNumber: number;
+}
+
+const ListRow = memo(function ListRow({ phrase, phraseNumber }: ListRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { pageRef } = useRecordingContext();
+  const { tapPhrase } = useRecordingActions();
+  const isCurrent = useRecordingState((state) => state.currentPhraseId === phrase.id);
+  const clip = useRecordingState((state) => state.clipsByPhraseId.get(phrase.id));
+  const text = phrase.text.trim();
+
+  function playPhrase(): void {
+    tapPhrase(phrase.id);
+    pageRef.current?.requestFocus();
+  }
+
+  return (
+    <Touchable
+      aria-label={`${phraseNumber}. ${text} ${t(`common.clipState.${getClipState(clip)}`)}`}
+      onPress={playPhrase}
+    >
+      <PhraseRow phraseNumber={phraseNumber} clip={clip} isSelected={isCurrent}>
+        <AppText>{text}</AppText>
+      </PhraseRow>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  caption: { padding: SPACING.xl, paddingBottom: SPACING.md },
+  rows: { paddingHorizontal: SPACING.lg },
+});

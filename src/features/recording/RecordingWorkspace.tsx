@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Divider } from '@/components/Card';
+import { ToastHost } from '@/components/ToastHost';
+import type { BookDocument, BookStatus } from '@/domain/book';
+import { useWindowLayout } from '@/responsive/useWindowLayout';
+import { SIZE } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+
+import { KeyboardHint } from './KeyboardHint';
+import { RecordingPage } from './page/RecordingPage';
+import { PhraseList } from './PhraseList';
+import { RecordingBanner } from './RecordingBanner';
+import { Transport } from './transport/Transport';
+
+const LANDSCAPE_PANE_WIDTH = 330;
+
+interface RecordingWorkspaceProps {
+  document: BookDocument;
+  status: BookStatus;
+}
+
+/** The page with its controls below or beside it. A resize changes styles and remounts neither. */
+export function RecordingWorkspace({ document, status }: RecordingWorkspaceProps): ReactElement {
+  const styles = useStyles();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const { hasTwoPanes, isCompact, isShort } = useWindowLayout();
+  const isSideBySide = hasTwoPanes || (isShort && !isCompact);
+
+  // A phone rarely has a keyboard, so there the hint takes up room only after a key press.
+  const [hasKeyboard, setHasKeyboard] = useState(false);
+  const shouldShowKeyboardHint = hasKeyboard || (!isCompact && !isShort);
+
+  return (
+    <View style={[styles.workspace, isSideBySide && styles.sideBySide]}>
+      <View style={styles.pageColumn}>
+        <RecordingBanner />
+        <RecordingPage document={document} onKeyPress={() => setHasKeyboard(true)} />
+        <ToastHost bottomOffset={isSideBySide ? bottomInset : 0} />
+      </View>
+      <View
+        style={[
+          styles.controls,
+          isSideBySide ? styles.sidePane : styles.bottomPane,
+          hasTwoPanes && styles.widePane,
+          { paddingBottom: bottomInset },
+        ]}
+      >
+        {hasTwoPanes && <PhraseList document={document} />}
+        {shouldShowKeyboardHint && <KeyboardHint />}
+        {shouldShowKeyboardHint && <Divider />}
+        <Transport status={status} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  workspace: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  pageColumn: { flex: 1, backgroundColor: colors.page },
+  controls: { borderColor: colors.border, backgroundColor: colors.card },
+  bottomPane: { borderTopWidth: SIZE.border },
+  sidePane: {
+    width: LANDSCAPE_PANE_WIDTH,
+    justifyContent: 'flex-end',
+    borderLeftWidth: SIZE.border,
+  },
+  widePane: { width: SIZE.sidePane },
+}));

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LocalPage } from '@/components/LocalPage';
+import type { BookDocument, Phrase } from '@/domain/book';
+import { useRecordingContext } from '@/features/recording/RecordingContext';
+import { useColors } from '@/theme/useTheme';
+
+import { parsePageMessage } from './parsePageMessage';
+import { usePageCommands } from './usePageCommands';
+import { usePageFocus } from './usePageFocus';
+import { usePageRenderer } from './usePageRenderer';
+import { VideoSheet } from './VideoSheet';
+
+interface RecordingPageProps {
+  document: BookDocument;
+  onKeyPress(): void;
+}
+
+/** The book's text in a web page, since React Native text has no ruby and no vertical writing. */
+export function RecordingPage({ document, onKeyPress }: RecordingPageProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { store, pageRef } = useRecordingContext();
+  const renderHtml = usePageRenderer(document);
+  const [loadCount, setLoadCount] = useState(0);
+  const [isVideoVisible, setIsVideoVisible] = useState(false);
+  const isUncovered = usePageFocus(loadCount);
+  const video = document.mediaItems.find((mediaItem) => mediaItem.kind === 'video');
+
+  function handleMessage(data: string): void {
+    const message = parsePageMessage(data);
+    if (message?.type === 'ready') setLoadCount((count) => count + 1);
+    if (message === null || !isUncovered) return;
+
+    const recording = store.getState();
+    if (message.type === 'key') {
+      recording.pressKey(message);
+      onKeyPress();
+    } else if (message.type === 'phraseTap') {
+      const phrase = document.phrases[message.phraseIndex];
+      if (phrase) recording.tapPhrase(phrase.id);
+    } else if (message.type === 'videoTap' && !recording.isCaptureActive) {
+      recording.pressStop();
+      setIsVideoVisible(true);
+    }
+  }
+
+  return (
+    <>
+      <LocalPage
+        ref={pageRef}
+        renderHtml={renderHtml}
+        backgroundColor={colors.page}
+        accessibilityLabel={t('recording.page')}
+        onMessage={handleMessage}
+      />
+      <PageCommands phrases={document.phrases} loadCount={loadCount} />
+      {video && (
+        <VideoSheet
+          bookId={document.book.id}
+          video={video}
+          isVisible={isVideoVisible}
+          onClose={() => setIsVideoVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A component of its own, so that a press does not re-render the web view. */
+function PageCommands({ phrases, loadCount }: { phrases: Phrase[]; loadCount: number }): null {
+  usePageCommands(phrases, loadCount);
+  return null;
+}

@@ -1,0 +1,56 @@
+import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
+import {
+  CURSOR_CLASS,
+  DARK_CLASS,
+  LOCKED_CLASS,
+  SILENT_FLAG,
+  UNRECORDED_FLAG,
+  VIDEO_TILE_CLASS,
+} from '@/page/recording/protocol';
+import { COLORS_BY_SCHEME, type Colors } from '@/theme/colors';
+import { OPACITY } from '@/theme/metrics';
+
+const { light, dark } = COLORS_BY_SCHEME;
+
+function declareColors(colors: Colors): string {
+  return `background: ${colors.page}; color: ${colors.pageText};
+  --unrecorded: ${colors.unrecordedText}; --silent: ${colors.warningText}; --cursor: ${colors.selectedRow};`;
+}
+
+/** Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. */
+export const RECORDING_STYLESHEET = `
+html { ${declareColors(light)} }
+html.${DARK_CLASS} { ${declareColors(dark)} }
+body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
+.${PHRASE_CLASS} { cursor: pointer; }
+.${UNRECORDED_FLAG}:not(.${HIGHLIGHT_CLASS}), .${SILENT_FLAG}:not(.${HIGHLIGHT_CLASS}) {
+  text-decoration-line: underline;
+  text-decoration-thickness: 0.08em;
+  text-decoration-skip-ink: none;
+  text-underline-position: left;
+  text-underline-offset: 0.3em;
+}
+.${UNRECORDED_FLAG}:not(.${HIGHLIGHT_CLASS}) { color: var(--unrecorded); text-decoration-style: dotted; }
+.${SILENT_FLAG}:not(.${HIGHLIGHT_CLASS}) { color: var(--silent); text-decoration-style: wavy; }
+.${PHRASE_CLASS}.${CURSOR_CLASS} { color: inherit; background-color: var(--cursor); }
+.${VIDEO_TILE_CLASS} {
+  display: inline-flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  width: min(320px, 78vw);
+  height: 180px;
+  border: 0;
+  background: linear-gradient(${dark.selectedRow}, ${dark.card});
+  color: ${dark.text};
+  font: inherit;
+  font-size: 14px;
+  line-height: 1.2;
+  writing-mode: horizontal-tb;
+  cursor: pointer;
+}
+.${VIDEO_TILE_CLASS} circle { fill: ${dark.accent}; }
+.${VIDEO_TILE_CLASS} path { fill: ${dark.onFill}; }
+.${LOCKED_CLASS} .${VIDEO_TILE_CLASS} { opacity: ${OPACITY.disabled}; }
+`;

@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { useRecordingContext } from '@/features/recording/RecordingContext';
+import { useWindowLayout } from '@/responsive/useWindowLayout';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { BAR_FONT_SCALE } from '@/theme/typography';
+import { useColors } from '@/theme/useTheme';
+
+const REGULAR_DIAMETERS = { record: 76, other: 52 };
+const SMALL_DIAMETERS = { record: 64, other: 44 };
+/** Wider than the button's column, so that a long label can extend under a short neighbour's. */
+const LABEL_WIDTH = 96;
+
+interface TransportButtonProps {
+  label: string;
+  icon: LucideIcon;
+  isIconFilled?: boolean;
+  /** `danger` is the Record button, which is also the large one. */
+  fill?: 'track' | 'accent' | 'danger';
+  isEnabled: boolean;
+  onPress(): void;
+}
+
+export const TransportButton = memo(function TransportButton({
+  label,
+  icon,
+  isIconFilled,
+  fill = 'track',
+  isEnabled,
+  onPress,
+}: TransportButtonProps): ReactElement {
+  const backgroundColor = useColors()[fill];
+  const { pageRef } = useRecordingContext();
+  const { isCompact, isNarrow, isShort } = useWindowLayout();
+  const diameters = isNarrow || isShort ? SMALL_DIAMETERS : REGULAR_DIAMETERS;
+  const isRecord = fill === 'danger';
+  const diameter = isRecord ? diameters.record : diameters.other;
+
+  function handlePress(): void {
+    onPress();
+    pageRef.current?.requestFocus();
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      isDisabled={!isEnabled}
+      onPress={handlePress}
+      style={[styles.button, { width: diameter }]}
+    >
+      <View style={[styles.centered, { height: diameters.record }]}>
+        <View
+          style={[
+            styles.centered,
+            styles.circle,
+            { width: diameter, height: diameter, backgroundColor },
+          ]}
+        >
+          <Icon
+            glyph={icon}
+            color={fill === 'track' ? 'text' : 'onFill'}
+            size={isRecord ? 'feature' : 'medium'}
+            isFilled={isIconFilled}
+          />
+        </View>
+      </View>
+      <View style={styles.label}>
+        <AppText
+          variant="controlLabel"
+          maxScale={isCompact || isShort ? 1 : BAR_FONT_SCALE}
+          numberOfLines={1}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: RADIUS.pill },
+  label: { width: LABEL_WIDTH, alignItems: 'center', pointerEvents: 'none' },
+});
