@@ -5,6 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RouteParameters } from '@/routes';
 import { LibraryScreen } from '@/screens/LibraryScreen';
+import { PreviewScreen } from '@/screens/PreviewScreen';
+import { RecordingScreen } from '@/screens/RecordingScreen';
 import { useColors, useScheme } from '@/theme/useTheme';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -25,6 +27,8 @@ export function AppNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Recording" component={RecordingScreen} />
+        <Stack.Screen name="Preview" component={PreviewScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
