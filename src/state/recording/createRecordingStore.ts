@@ -15,6 +15,7 @@ import type {
   RecordingStoreOptions,
   RecordingStoreState,
 } from './recordingStoreTypes';
+import { waitForPhase } from './waitForPhase';
 
 /** Runs the recording state machine for one screen. Creating the store has no side effect. */
 export function createRecordingStore(options: RecordingStoreOptions): RecordingStore {
@@ -47,7 +48,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     async leaveScreen() {
       isEntered = false;
       dispatchEvent({ type: 'stopPressed' });
-      await waitUntilIdle(store);
+      await waitForPhase(store, 'idle');
       if (!isEntered) {
         disconnectScreen?.();
         disconnectScreen = null;
@@ -72,17 +73,4 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     }
   });
   return store;
-}
-
-function waitUntilIdle(store: RecordingStore): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(resolveIfIdle);
-    function resolveIfIdle(): void {
-      if (store.getState().phase === 'idle') {
-        unsubscribe();
-        resolve();
-      }
-    }
-    resolveIfIdle();
-  });
 }

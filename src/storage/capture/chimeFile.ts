@@ -17,10 +17,13 @@ const DECAY_PER_SECOND = 6;
 const OVERTONE_GAIN = 0.2;
 const NOTE_AMPLITUDE = 11_000;
 
+let chimeBytes: Uint8Array | undefined;
+
 /** Writes the chime to the cache. A bundled sound would resolve differently in release builds. */
 export async function writeChimeFile(fileSystem: FileSystem): Promise<PlayableFile> {
   const path = `${fileSystem.cacheDirectory}/chime.wav`;
-  await fileSystem.writeBytes(path, encodeWav(synthesizeChime()));
+  chimeBytes ??= encodeWav(synthesizeChime());
+  await fileSystem.writeBytes(path, chimeBytes);
   return { path, durationMs: DURATION_MS };
 }
 
