@@ -1,5 +1,9 @@
 /** Ids and class names shared by the generated markup, its stylesheet and the page scripts. */
 
+/** The section that holds the title, the text and the media. */
+export const STORY_ID = 'story';
+export const HEADING_ID = 'heading';
+
 /** On the span of each spoken phrase. */
 export const PHRASE_CLASS = 'phrase';
 /** Set on the current phrase by the page scripts. */

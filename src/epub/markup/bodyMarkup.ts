@@ -4,11 +4,10 @@ import { getMediaItemsByParagraph } from '@/domain/mediaPlacement';
 import { getPhraseField, isBodyPhrase } from '@/domain/phrases/splitPhrases';
 import { hasBlankLine } from '@/domain/text/lines';
 import { getBookLabels } from '@/epub/bookLabels';
+import { HEADING_ID, STORY_ID } from '@/page/markupNames';
 
 import { getMediaLabel, renderFigure, renderPicture } from './mediaMarkup';
 import { renderPhrase } from './phraseMarkup';
-
-export const HEADING_ID = 'heading';
 
 export interface BodyMarkupOptions {
   /** Returns an unescaped URL. */
@@ -61,5 +60,5 @@ export function renderBodyMarkup(document: BookDocument, options: BodyMarkupOpti
     renderParagraph(phrases),
     ...(mediaItemsByParagraph.get(paragraphIndex) ?? []).map(renderMediaItem),
   ]);
-  return `<section class="story">\n${blocks.join('\n')}\n</section>`;
+  return `<section id="${STORY_ID}" class="story">\n${blocks.join('\n')}\n</section>`;
 }

@@ -12,7 +12,7 @@ import { renderXhtmlDocument } from './xmlDocuments';
 
 /** The picture shrinks as the title and author get longer, so the cover stays on one page. */
 const MAX_PICTURE_HEIGHT_VH = 56;
-const PICTURE_SHRINK_VH_PER_CHARACTER = 0.14;
+const PICTURE_SHRINK_VH_PER_CHARACTER = 0.1;
 const MIN_PICTURE_HEIGHT_VH = 14;
 
 function renderCoverPicture(document: BookDocument): string {

@@ -1,5 +1,5 @@
 import { type ClipTiming, formatClockValue } from '@/epub/clipTiming';
-import { getPhraseElementId } from '@/page/markupNames';
+import { getPhraseElementId, STORY_ID } from '@/page/markupNames';
 
 import { HREFS } from './packagePaths';
 import { EPUB_NAMESPACE, XML_DECLARATION } from './xmlDocuments';
@@ -18,7 +18,7 @@ export function renderMediaOverlay(clipTimings: readonly ClipTiming[]): string {
   return `${XML_DECLARATION}
 <smil xmlns="http://www.w3.org/ns/SMIL" xmlns:epub="${EPUB_NAMESPACE}" version="3.0">
 <body>
-<seq id="story" epub:textref="${HREFS.textPage}" epub:type="bodymatter">
+<seq epub:textref="${HREFS.textPage}#${STORY_ID}" epub:type="bodymatter">
 ${clipTimings.map(renderPar).join('\n')}
 </seq>
 </body>

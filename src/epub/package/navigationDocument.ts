@@ -1,8 +1,8 @@
 import type { BookDocument } from '@/domain/book';
 import { getBookLabels } from '@/epub/bookLabels';
-import { HEADING_ID } from '@/epub/markup/bodyMarkup';
 import { renderPlainTitle } from '@/epub/markup/bookTitle';
 import { escapeXml } from '@/epub/markup/escapeXml';
+import { HEADING_ID } from '@/page/markupNames';
 
 import { HREFS } from './packagePaths';
 import { renderXhtmlDocument } from './xmlDocuments';

@@ -3,6 +3,7 @@ import { renderAppPage } from '@/epub/markup/appPage';
 import { type NarratedBodyOptions, renderNarratedBody } from '@/epub/markup/narratedBodyMarkup';
 import type { FontUrls } from '@/epub/style/stylesheet';
 import { PLAYER_SCRIPT } from '@/page/generated/playerScript';
+import { PLAYER_IDS } from '@/page/markupNames';
 
 import { type PageThemeName, renderThemeDeclarations } from './pageThemes';
 
@@ -15,11 +16,16 @@ export interface PreviewPageOptions extends NarratedBodyOptions {
 export const PAUSE_PLAYBACK_SCRIPT =
   "document.querySelectorAll('audio, video').forEach((element) => element.pause());";
 
+/** The book cannot pin its controls, since it knows neither the page colour nor the layout. */
+const STICKY_PLAYER_RULES = `
+body, main, #${PLAYER_IDS.root} { background-color: inherit; }
+#${PLAYER_IDS.root} { position: sticky; inset-block-start: 0; z-index: 1; padding-block: 10px; margin-block: -10px 0; }`;
+
 /** Renders the EPUB's text page, with the same markup and player, as an HTML document. */
 export function renderPreviewPage(document: BookDocument, options: PreviewPageOptions): string {
   return renderAppPage(document, {
     fontUrls: options.fontUrls,
-    css: `html { ${renderThemeDeclarations(options.themeName)} }`,
+    css: `html { ${renderThemeDeclarations(options.themeName)} }${STICKY_PLAYER_RULES}`,
     bodyMarkup: renderNarratedBody(document, options),
     script: PLAYER_SCRIPT,
   });

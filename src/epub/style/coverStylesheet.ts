@@ -9,29 +9,47 @@ import { ID_SPECIFICITY } from './themeOverrides';
 import { renderTypographyRules, VERTICAL_WRITING_DECLARATIONS } from './typographyRules';
 
 const MIN_TITLE_SIZE_EM = 0.75;
-const MAX_TITLE_SIZE_EM = 2.2;
+const MAX_TITLE_SIZE_EM = 2.8;
+const TITLE_LINE_LENGTH_EM = 13;
 /** The area that the title's characters may cover, in square em. */
-const TITLE_AREA = { withPicture: 26, withoutPicture: 56 };
+const TITLE_AREA = { withPicture: 22, withoutPicture: 52 };
 const CHARACTER_WIDTH_EM = { en: 0.55, ja: 1 };
 
-/** A sun and two hills. */
-const SCENERY_LAYERS = `radial-gradient(circle at 86% 9%, rgba(255, 255, 255, 0.08) 4.2em, rgba(255, 255, 255, 0) 4.25em),
-    radial-gradient(78% 20% at 14% 104%, rgba(0, 0, 0, 0.2) 99.4%, rgba(0, 0, 0, 0)),
-    radial-gradient(82% 26% at 94% 106%, rgba(255, 255, 255, 0.07) 99.4%, rgba(255, 255, 255, 0))`;
+/** The x and y of each star, in percent of the cover, and its radius in em. */
+const STARS = [
+  [14, 7, 0.16],
+  [33, 13, 0.09],
+  [52, 5, 0.12],
+  [7, 21, 0.09],
+  [94, 31, 0.12],
+] as const;
+
+const MOON_AND_HILLS = `radial-gradient(circle at 84% 8%, #fff3c4 1.25em, rgba(255, 243, 196, 0.14) 1.3em, rgba(255, 243, 196, 0.14) 2.2em, transparent 2.25em),
+    radial-gradient(78% 20% at 14% 104%, rgba(0, 0, 0, 0.22) 99.4%, transparent),
+    radial-gradient(82% 26% at 94% 106%, rgba(255, 255, 255, 0.1) 99.4%, transparent)`;
 
 const VERTICAL_TITLE_RULES = `
 .cover-text {
   ${VERTICAL_WRITING_DECLARATIONS}
   width: auto;
-  height: 62vh;
+  height: 58vh;
 }
 .cover h1 { text-align: start; }
 .cover-stroke { width: 0.4em; height: 3.2em; margin: 0.2em 0.6em 0 0.9em; }
 .cover p { text-align: end; }`;
 
+function renderStar([x, y, radiusEm]: (typeof STARS)[number]): string {
+  return `radial-gradient(circle ${radiusEm}em at ${x}% ${y}%, #fff3c4 75%, transparent)`;
+}
+
+/** Returns the largest size at which the title fits its area and no Latin word is broken. */
 function getTitleSizeEm(title: string, layout: TextLayout, hasPicture: boolean): string {
   const area = hasPicture ? TITLE_AREA.withPicture : TITLE_AREA.withoutPicture;
-  const sizeEm = Math.sqrt(area / (title.length * CHARACTER_WIDTH_EM[layout.language]));
+  const longestWordLength = Math.max(...title.split(/[^!-~]/).map((word) => word.length));
+  const sizeEm = Math.min(
+    Math.sqrt(area / (title.length * CHARACTER_WIDTH_EM[layout.language])),
+    TITLE_LINE_LENGTH_EM / (longestWordLength * CHARACTER_WIDTH_EM.en),
+  );
   return clampNumber(sizeEm, MIN_TITLE_SIZE_EM, MAX_TITLE_SIZE_EM).toFixed(2);
 }
 
@@ -41,6 +59,7 @@ export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<
   const layout = getTextLayout(document);
   const colors = getCoverColors(book.id);
   const hasPicture = getCoverItem(document) !== null;
+  const titleSizeEm = getTitleSizeEm(book.title, layout, hasPicture);
   return `${renderFontFaces(fontUrls)}${renderTypographyRules(layout)}
 body { margin: 0; }
 .cover {
@@ -62,7 +81,8 @@ body { margin: 0; }
   break-inside: avoid;
 }
 .cover${ID_SPECIFICITY} {
-  background-image: ${SCENERY_LAYERS},
+  background-image: ${STARS.map(renderStar).join(',\n    ')},
+    ${MOON_AND_HILLS},
     linear-gradient(${colors.gradientStart}, ${colors.gradientEnd}) !important;
   -webkit-text-fill-color: ${colors.text};
 }
@@ -77,8 +97,8 @@ body { margin: 0; }
 }
 .cover-text { width: 100%; }
 .cover h1, .cover p { margin: 0; text-align: center; text-indent: 0; text-wrap: balance; }
-.cover h1 { font-size: ${getTitleSizeEm(book.title, layout, hasPicture)}em; line-height: 1.35; }
-.cover p { font-size: 0.9em; line-height: 1.4; }
+.cover h1 { font-size: ${titleSizeEm}em; line-height: 1.35; }
+.cover p { font-size: min(0.95em, 0.9 * ${titleSizeEm}em); line-height: 1.4; }
 .cover-stroke { width: 3.2em; height: 0.4em; margin: 0.8em auto; border-radius: 0.2em; }
 .cover-stroke${ID_SPECIFICITY} { background-image: linear-gradient(${colors.stroke}, ${colors.stroke}) !important; }
 ${layout.isVertical && !hasPicture ? VERTICAL_TITLE_RULES : ''}`;

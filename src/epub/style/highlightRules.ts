@@ -31,8 +31,10 @@ export function renderHighlightRules(layout: TextLayout): string {
   -webkit-box-decoration-break: clone;
   box-decoration-break: clone;
   ruby-overhang: none;
+  white-space: normal;
   -webkit-tap-highlight-color: transparent;
 }
+.space-run { white-space: pre-wrap; }
 .${OVERLAY_ACTIVE_CLASS}, .${HIGHLIGHT_CLASS} {
   background-color: ${HIGHLIGHT_COLORS.baseFill};
   color: ${HIGHLIGHT_COLORS.text};

@@ -12,20 +12,20 @@ const PRESSED_BUTTON = `${CONTROLS} [aria-pressed="true"]`;
 export const PLAYER_RULES = `
 [hidden] { display: none !important; }
 .fallback { font-size: 0.8em; }
-${CONTROLS} { display: flex; flex-wrap: wrap; gap: 8px; break-inside: avoid; }
+${CONTROLS} { display: flex; flex-wrap: wrap; gap: 8px; break-inside: avoid; container-type: inline-size; }
 ${CONTROLS} button {
   display: grid;
   place-items: center;
   min-width: 48px;
   min-height: 48px;
   margin: 0;
-  padding: 0.7em 0.85em;
+  padding: 0.7em 0.8em;
   border: 1.5px solid;
   border-radius: 2em;
   background: none;
   color: inherit;
   font: inherit;
-  font-size: 0.78em;
+  font-size: 0.75em;
   font-weight: bold;
   line-height: 1;
   white-space: nowrap;
@@ -48,8 +48,8 @@ ${PRESSED_BUTTON} {
 }
 .button-face { grid-area: 1 / 1; display: flex; align-items: center; gap: 0.35em; }
 .button-face svg {
-  width: 1.35em;
-  height: 1.35em;
+  width: 1.45em;
+  height: 1.45em;
   fill: currentColor;
   stroke: currentColor;
   stroke-width: 2;
@@ -58,6 +58,10 @@ ${PRESSED_BUTTON} {
 ${PLAY_BUTTON} svg, ${PRESSED_BUTTON} svg { fill: ${HIGHLIGHT_COLORS.text}; stroke: ${HIGHLIGHT_COLORS.text}; }
 .pause-face, .${PLAYING_CLASS} .play-face { visibility: hidden; }
 .${PLAYING_CLASS} .pause-face { visibility: visible; }
+@container (max-inline-size: 18em) {
+  ${CONTROLS} button { flex: 1; padding: 0.5em 0.3em; border-radius: 1.1em; }
+  .button-face { flex-direction: column; gap: 0.2em; }
+}
 @media (forced-colors: active) {
   ${PLAY_BUTTON} svg, ${PRESSED_BUTTON} svg { fill: currentColor; stroke: currentColor; }
 }`;

@@ -2,6 +2,9 @@ import type { BookLanguage } from '@/domain/book';
 
 import type { TextLayout } from './textLayout';
 
+const LINE_HEIGHT = 1.9;
+const RUBY_LINE_HEIGHTS: Record<BookLanguage, number> = { en: 2.6, ja: 2.3 };
+
 const JAPANESE_FONT_FAMILIES =
   '"BIZ UDGothic", "Hiragino Sans", "Hiragino Kaku Gothic ProN", "Noto Sans CJK JP", sans-serif';
 
@@ -24,7 +27,7 @@ export function renderTypographyRules(layout: TextLayout): string {
   return `body {
   ${LANGUAGE_DECLARATIONS[layout.language]}
   font-size: 1.2em;
-  line-height: ${layout.hasRuby ? 2.3 : 1.9};
+  line-height: ${layout.hasRuby ? RUBY_LINE_HEIGHTS[layout.language] : LINE_HEIGHT};
   word-break: ${layout.isSpacedOut ? 'keep-all' : 'normal'};
   overflow-wrap: break-word;
   -epub-hyphens: none;
