@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RouteParameters } from '@/routes';
+import { BodyEditScreen } from '@/screens/BodyEditScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
 import { PreviewScreen } from '@/screens/PreviewScreen';
 import { RecordingScreen } from '@/screens/RecordingScreen';
+import { TitleEditScreen } from '@/screens/TitleEditScreen';
 import { useColors, useScheme } from '@/theme/useTheme';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -27,6 +29,8 @@ export function AppNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="TitleEdit" component={TitleEditScreen} />
+        <Stack.Screen name="BodyEdit" component={BodyEditScreen} />
         <Stack.Screen name="Recording" component={RecordingScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
       </Stack.Navigator>

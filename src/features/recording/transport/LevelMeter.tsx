@@ -4,7 +4,6 @@ import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { useRecordingState } from '@/features/recording/RecordingContext';
-import { LEVEL_HISTORY_LENGTH } from '@/state/recording/levelStore';
 import { useColors } from '@/theme/useTheme';
 
 const BAR_WIDTH = 3;
@@ -23,7 +22,7 @@ export function LevelMeter(): ReactElement {
   const levels = useStore(levelStore, (state) => state.levels);
   return (
     <View aria-hidden>
-      <Svg width={LEVEL_HISTORY_LENGTH * BAR_PITCH} height={METER_HEIGHT}>
+      <Svg width={levels.length * BAR_PITCH} height={METER_HEIGHT}>
         <Path
           d={levels.map(getBarPath).join('')}
           stroke={colors.danger}
