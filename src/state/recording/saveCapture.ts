@@ -55,11 +55,16 @@ async function saveClips(
   }
 
   const audioFile = await findAudioFile(fileSystem, capture.audioPath, yieldControl);
-  await yieldControl();
-  const allPlans = planClips(capture.segments);
-  const hasAudio = (plan: ClipPlan): boolean =>
-    audioFile !== null && hasClipAudio(audioFile, plan, capture.isComplete);
-  const plans = allPlans.filter(hasAudio);
+  const plans: ClipPlan[] = [];
+  const missingPhraseIds: string[] = [];
+  for (const plan of planClips(capture.segments)) {
+    if (audioFile && hasClipAudio(audioFile, plan, capture.isComplete)) {
+      plans.push(plan);
+    } else {
+      missingPhraseIds.push(plan.phraseId);
+    }
+    await yieldControl();
+  }
 
   let candidates: ClipCandidate[] = [];
   if (audioFile && plans.length > 0) {
@@ -76,7 +81,7 @@ async function saveClips(
     savedPhraseIds: attachedClips.map((clip) => clip.phraseId),
     replacements,
     silentPhraseCount: plans.filter((plan) => plan.speechPresence === 'silent').length,
-    missingPhraseIds: allPlans.filter((plan) => !hasAudio(plan)).map((plan) => plan.phraseId),
+    missingPhraseIds,
   };
 }
 

@@ -34,7 +34,7 @@ export async function importCapture(
     const endMs = boundaryTimesMs[index] ?? 0;
     return { phraseId, ending: 'record', startMs, endMs, recordedAt, samples: [] };
   });
-  const plans = planClips(segments);
+  const plans = Array.from(planClips(segments));
 
   const audioFile = await readAudioFile(fileSystem, capturePath);
   plans.forEach((plan, index) => {

@@ -5,6 +5,7 @@
 import { z } from 'zod';
 
 import { SEGMENT_ENDINGS, type Segment } from '@/domain/recording/clips/segment';
+import { readAscii } from '@/media/bytes';
 import type { FileSystem } from '@/services/FileSystem';
 
 import type { CaptureFiles } from './captureFiles';
@@ -45,7 +46,9 @@ export function appendCompletion(fileSystem: FileSystem, journalPath: string): P
 
 export async function readCapture(fileSystem: FileSystem, files: CaptureFiles): Promise<Capture> {
   const hasJournal = await fileSystem.hasPath(files.journalPath);
-  const lines = hasJournal ? (await fileSystem.readText(files.journalPath)).split('\n') : [];
+  // readText would reject the whole journal for one damaged byte.
+  const bytes = hasJournal ? await fileSystem.readBytes(files.journalPath) : new Uint8Array();
+  const lines = readAscii(bytes, 0, bytes.length).split('\n');
   return {
     ...files,
     segments: lines.flatMap((line) => parseSegment(line) ?? []),

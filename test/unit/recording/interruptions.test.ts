@@ -176,3 +176,35 @@ describe('a full disk', () => {
     expect(store.getState().hasUnsavedCapture).toBe(true);
   });
 });
+
+describe('a capture file that is shorter than the last press', () => {
+  /** Finishes four phrases of one second, with the last `lostFraction` of the file missing. */
+  async function finishShortCapture(lostFraction: number, shouldStopFail: boolean) {
+    const harness = await openRecording();
+    const { fileSystem, recorder } = harness;
+    await harness.narratePhrases(4);
+    await recorder.flushCapture();
+    const [audioPath = ''] = harness.listFiles('capture');
+    const bytes = await fileSystem.readBytes(audioPath);
+    await fileSystem.writeBytes(audioPath, bytes.slice(0, bytes.length * (1 - lostFraction)));
+    if (shouldStopFail) recorder.calls.stopCapture.failNextCall();
+    await harness.narratePhrases(1);
+    return harness.getView();
+  }
+
+  test('is clamped after a normal stop, since Android reports a position ahead of the audio', async () => {
+    const view = await finishShortCapture(0.1, false);
+
+    expect(view.recordedCount).toBe(4);
+  });
+
+  test('returns the author to the truncated phrase after a failed stop', async () => {
+    const view = await finishShortCapture(0.3, true);
+
+    expect(view).toMatchObject({
+      recordedCount: 2,
+      currentPhraseNumber: 3,
+      notice: { kind: 'captureUnreadable' },
+    });
+  });
+});

@@ -49,7 +49,7 @@ describe('the open clip at Stop', () => {
   };
 
   function getLastDecision(segments: Segment[]) {
-    const plan = planClips(segments).find(({ endMs }) => endMs === segments.at(-1)?.endMs);
+    const plan = [...planClips(segments)].find(({ endMs }) => endMs === segments.at(-1)?.endMs);
     if (!plan) return 'discarded';
     return plan.shouldReplace ? 'kept' : 'kept if the phrase has no clip';
   }
@@ -135,25 +135,25 @@ describe('silence at the edge of a clip', () => {
       createNoise(2000),
     ]);
 
-    expect(planClips(segments)).toMatchObject([{ startMs: 1600, endMs: 3400 }]);
+    expect([...planClips(segments)]).toMatchObject([{ startMs: 1600, endMs: 3400 }]);
   });
 
   test('is kept up to 1.5 s', () => {
     const segments = createSegments(['record', createSpeech(1000), createNoise(1500)]);
 
-    expect(planClips(segments)).toMatchObject([{ endMs: 2500 }]);
+    expect([...planClips(segments)]).toMatchObject([{ endMs: 2500 }]);
   });
 
   test('is kept when speech is less than 20 dB above it', () => {
     const segments = createSegments(['record', createLevels(-42, 1000), createNoise(3000)]);
 
-    expect(planClips(segments)).toMatchObject([{ speechPresence: 'speech', endMs: 4000 }]);
+    expect([...planClips(segments)]).toMatchObject([{ speechPresence: 'speech', endMs: 4000 }]);
   });
 
   test('is kept when the meter has no samples for part of it', () => {
     const segments = createSegments(['record', createSpeech(1000), createNoise(3000)]);
     segments[0]?.samples.splice(40, 20);
 
-    expect(planClips(segments)).toMatchObject([{ endMs: 4000 }]);
+    expect([...planClips(segments)]).toMatchObject([{ endMs: 4000 }]);
   });
 });

@@ -93,6 +93,15 @@ test('recovers the phrases before a torn last journal line', async () => {
   expect(report.recoveredPhraseCount).toBe(4);
 });
 
+test('recovers from a journal that ends in bytes that are not text', async () => {
+  const harness = await abandonCapture();
+  await harness.fileSystem.appendBytes(harness.journalPath, Uint8Array.of(0x0a, 0xff, 0x00));
+
+  const { report } = await restartApp(harness);
+
+  expect(report.recoveredPhraseCount).toBe(5);
+});
+
 test('gives no phrase the audio of a lost journal line', async () => {
   const wholeClips = await recoverPacketTimesMs(await abandonCapture());
   const harness = await abandonCapture();

@@ -4,20 +4,24 @@ const MAX_SHIFT_MS = 250;
 const MAX_SHIFT_FRACTION = 1 / 3;
 
 /**
- * Moves the boundary between each pair of adjacent segments to the quietest nearby meter sample,
+ * Moves each boundary that `segment` shares with a neighbour to the quietest nearby meter sample,
  * because a narrator presses slightly early or late. The samples follow the new boundaries.
  */
-export function placeBoundaries(segments: readonly Segment[]): Segment[] {
-  const placedSegments = segments.map((segment) => ({ ...segment }));
-  segments.forEach((segment, index) => {
-    const nextSegment = segments[index + 1];
-    const earlier = placedSegments[index];
-    const later = placedSegments[index + 1];
-    if (earlier && later && nextSegment?.startMs === segment.endMs) {
-      moveBoundary(earlier, later, findQuietestPositionMs(segment, nextSegment));
-    }
-  });
-  return placedSegments;
+export function placeBoundaries(
+  previous: Segment | undefined,
+  segment: Segment,
+  next: Segment | undefined,
+): Segment {
+  const startMs =
+    previous?.endMs === segment.startMs
+      ? findQuietestPositionMs(previous, segment)
+      : segment.startMs;
+  const endMs =
+    next?.startMs === segment.endMs ? findQuietestPositionMs(segment, next) : segment.endMs;
+  const samples = (previous?.samples ?? [])
+    .concat(segment.samples, next?.samples ?? [])
+    .filter(({ positionMs }) => positionMs > startMs && positionMs <= endMs);
+  return { ...segment, startMs, endMs, samples };
 }
 
 function findQuietestPositionMs(earlier: Segment, later: Segment): number {
@@ -37,12 +41,4 @@ function findQuietestPositionMs(earlier: Segment, later: Segment): number {
   const quietest = candidates[0];
   const loudest = candidates.at(-1);
   return quietest && quietest.levelDb !== loudest?.levelDb ? quietest.positionMs : pressMs;
-}
-
-function moveBoundary(earlier: Segment, later: Segment, boundaryMs: number): void {
-  const samples = earlier.samples.concat(later.samples);
-  earlier.endMs = boundaryMs;
-  earlier.samples = samples.filter((sample) => sample.positionMs <= boundaryMs);
-  later.startMs = boundaryMs;
-  later.samples = samples.slice(earlier.samples.length);
 }

@@ -18,18 +18,20 @@ export interface ClipPlan extends TimeRange {
   shouldReplace: boolean;
 }
 
-/** Decides which parts of a capture become clips. `segments` are in capture order. */
-export function planClips(segments: readonly Segment[]): ClipPlan[] {
+/**
+ * Decides which parts of a capture become clips. `segments` are in capture order. The plans are
+ * generated one at a time, so that the caller can yield to the event loop between them.
+ */
+export function* planClips(segments: readonly Segment[]): Generator<ClipPlan> {
   const thresholdDb = getSpeechThresholdDb(segments);
-  const placedSegments = placeBoundaries(segments);
 
-  return segments.flatMap((segment, index) => {
+  for (const [index, segment] of segments.entries()) {
     const { phraseId, recordedAt } = segment;
-    const placedSegment = placedSegments[index] ?? segment;
+    const placedSegment = placeBoundaries(segments[index - 1], segment, segments[index + 1]);
     const speechPresence = detectSpeech(placedSegment.samples, thresholdDb);
     const policy = getClipPolicy(segment, speechPresence, phraseId === segments[0]?.phraseId);
     if (policy === 'discard') {
-      return [];
+      continue;
     }
     const { startMs, endMs } =
       thresholdDb !== null && speechPresence === 'speech'
@@ -37,6 +39,6 @@ export function planClips(segments: readonly Segment[]): ClipPlan[] {
         : placedSegment;
     const requiredEndMs = Math.min(endMs, segment.endMs);
     const shouldReplace = policy === 'keep';
-    return [{ phraseId, startMs, endMs, requiredEndMs, speechPresence, recordedAt, shouldReplace }];
-  });
+    yield { phraseId, startMs, endMs, requiredEndMs, speechPresence, recordedAt, shouldReplace };
+  }
 }
