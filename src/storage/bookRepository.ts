@@ -13,8 +13,8 @@ import { readRevision, writeRevision } from './revisionFiles';
 import {
   getUnreferencedPaths,
   readFallbackPaths,
-  removeBookFiles,
   removeOrphanFiles,
+  removeUnneededFiles,
 } from './unreferencedFiles';
 
 export interface StoredBook {
@@ -89,13 +89,12 @@ export function createBookRepository(
     },
 
     async removeUnreferencedFiles(savedDocument, localPaths) {
-      const bookId = savedDocument.book.id;
       const unreferencedPaths = getUnreferencedPaths(savedDocument, localPaths);
       if (unreferencedPaths.length === 0) return;
-      const fallbackPaths = await readFallbackPaths(fileSystem, bookId);
+      const fallbackPaths = await readFallbackPaths(fileSystem, savedDocument.book.id);
       // Saving again replaces the fallback revision with one that does not need these files.
       if (unreferencedPaths.some((path) => fallbackPaths.has(path))) await writeBook(savedDocument);
-      await removeBookFiles(fileSystem, bookId, unreferencedPaths);
+      await removeUnneededFiles(fileSystem, savedDocument, unreferencedPaths);
     },
   };
 }

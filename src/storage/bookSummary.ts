@@ -5,6 +5,7 @@ import { getBookLanguage } from '@/domain/bookLanguage';
 import { getBookStatus } from '@/domain/bookStatus';
 import { getCoverItem } from '@/domain/mediaItems';
 import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
+import { syncPhrases } from '@/domain/phrases/syncPhrases';
 
 import type { BookFailureReason } from './BookAccessError';
 import { directionSchema, languageSchema, localPathSchema } from './bookSchema';
@@ -32,7 +33,9 @@ export type LibraryEntry =
   | { id: string; isReadable: true; summary: BookSummary }
   | { id: string; isReadable: false; reason: BookFailureReason };
 
-export function summarizeBook(document: BookDocument): BookSummary {
+export function summarizeBook(savedDocument: BookDocument): BookSummary {
+  // An autosaved document still holds the phrases of its earlier text.
+  const document = syncPhrases(savedDocument);
   const { book, clips } = document;
   return {
     title: book.title,

@@ -1,4 +1,3 @@
-import { syncPhrases } from '@/domain/phrases/syncPhrases';
 import type { FileSystem } from '@/services/FileSystem';
 import type { KeyValueStore } from '@/services/system';
 
@@ -17,15 +16,19 @@ export interface LibraryListing {
 }
 
 async function prepareDirectories(fileSystem: FileSystem): Promise<void> {
-  await removeObsoletePath(fileSystem, getPagesDirectory(fileSystem));
-  await fileSystem.createDirectory(getPagesDirectory(fileSystem));
+  const pagesDirectory = getPagesDirectory(fileSystem);
+  await fileSystem.createDirectory(pagesDirectory);
+  // The directory itself stays, because a full disk could refuse to create it again.
+  for (const { name } of await fileSystem.listDirectory(pagesDirectory)) {
+    await removeObsoletePath(fileSystem, `${pagesDirectory}/${name}`);
+  }
   await fileSystem.createDirectory(getFontsDirectory(fileSystem));
   await fileSystem.createDirectory(getBooksDirectory(fileSystem));
 }
 
 async function readIndexEntry(fileSystem: FileSystem, bookId: string): Promise<IndexEntry> {
   const { document, revision } = await readRevision(fileSystem, bookId);
-  return { revision, summary: summarizeBook(syncPhrases(document)) };
+  return { revision, summary: summarizeBook(document) };
 }
 
 /**

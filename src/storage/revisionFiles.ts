@@ -115,7 +115,7 @@ export async function writeRevision(
   return newestRevision + 1;
 }
 
-/** On a full disk, iOS can report success for a write that it cut short. */
+/** Checks the size, so that a write that was cut short can never become the newest revision. */
 async function writeVerifiedText(
   fileSystem: FileSystem,
   path: string,

@@ -1,13 +1,7 @@
 import type { BookDocument } from '@/domain/book';
 import type { FileSystem } from '@/services/FileSystem';
 
-import {
-  BUILD_DIRECTORY,
-  CAPTURE_DIRECTORY,
-  CLIPS_DIRECTORY,
-  getBookFilePath,
-  MEDIA_DIRECTORY,
-} from './fileLayout';
+import { BUILD_DIRECTORY, CLIPS_DIRECTORY, getBookFilePath, MEDIA_DIRECTORY } from './fileLayout';
 import { removeObsoletePath } from './removeObsoletePath';
 import { listRevisionPaths, readRevisionText } from './revisionFiles';
 
@@ -55,25 +49,32 @@ async function listLocalPaths(
   return entries.map((entry) => `${directoryName}/${entry.name}`);
 }
 
+/** Removes those of `localPaths` that neither `document` nor a fallback revision refers to. */
+export async function removeUnneededFiles(
+  fileSystem: FileSystem,
+  document: BookDocument,
+  localPaths: string[],
+): Promise<void> {
+  const unreferencedPaths = getUnreferencedPaths(document, localPaths);
+  if (unreferencedPaths.length === 0) return;
+  const fallbackPaths = await readFallbackPaths(fileSystem, document.book.id);
+  const unneededPaths = unreferencedPaths.filter((localPath) => !fallbackPaths.has(localPath));
+  await removeBookFiles(fileSystem, document.book.id, unneededPaths);
+}
+
 /**
- * Removes the files that an earlier process left behind and that no revision refers to. Call it
- * only before this process has written to the book: later, such a file may belong to an operation
- * in progress or to Undo. A book with a capture to recover is skipped.
+ * Removes the files that an earlier process left behind, except its captures. Call it only before
+ * this process has written to the book: later, an unreferenced file may belong to an operation in
+ * progress or to Undo.
  */
 export async function removeOrphanFiles(
   fileSystem: FileSystem,
   document: BookDocument,
 ): Promise<void> {
-  const bookId = document.book.id;
-  if ((await listLocalPaths(fileSystem, bookId, CAPTURE_DIRECTORY)).length > 0) return;
   const listings = await Promise.all(
     [CLIPS_DIRECTORY, MEDIA_DIRECTORY, BUILD_DIRECTORY].map((directoryName) =>
-      listLocalPaths(fileSystem, bookId, directoryName),
+      listLocalPaths(fileSystem, document.book.id, directoryName),
     ),
   );
-  const unreferencedPaths = getUnreferencedPaths(document, listings.flat());
-  if (unreferencedPaths.length === 0) return;
-  const fallbackPaths = await readFallbackPaths(fileSystem, bookId);
-  const orphanPaths = unreferencedPaths.filter((localPath) => !fallbackPaths.has(localPath));
-  await removeBookFiles(fileSystem, bookId, orphanPaths);
+  await removeUnneededFiles(fileSystem, document, listings.flat());
 }

@@ -12,6 +12,7 @@ import { importMedia as importMediaFile } from '@/storage/mediaImport';
 import { MediaImportError } from '@/storage/mediaImportError';
 import { removeObsoletePath } from '@/storage/removeObsoletePath';
 
+import { createKeyedQueue } from './keyedQueue';
 import type {
   BookActions,
   ImportResult,
@@ -42,6 +43,8 @@ function translateImportError(error: unknown): ImportResult {
 }
 
 export function createMediaActions(fileSystem: FileSystem, books: BookActions): MediaActions {
+  const enqueueImport = createKeyedQueue();
+
   /** Saves `change`, then removes the files of the media items that it dropped. */
   async function updateMedia(
     bookId: string,
@@ -56,7 +59,6 @@ export function createMediaActions(fileSystem: FileSystem, books: BookActions): 
     return result;
   }
 
-  /** The limits are checked against the latest document, since imports can overlap. */
   async function saveItem(bookId: string, item: MediaItem, role: MediaRole): Promise<ImportResult> {
     let result: ImportResult = { outcome: 'imported', mediaItem: item };
     const saveResult = await updateMedia(bookId, (document) => {
@@ -68,31 +70,33 @@ export function createMediaActions(fileSystem: FileSystem, books: BookActions): 
     return saveResult.outcome === 'failed' ? saveResult : result;
   }
 
+  const runImport: MediaActions['importMedia'] = async (bookId, pickedPath, role, onProgress) => {
+    const opened = await books.openBook(bookId);
+    if (opened.outcome === 'failed') {
+      await removeObsoletePath(fileSystem, pickedPath);
+      return opened;
+    }
+    const newPaths: string[] = [];
+    try {
+      const item = await importMediaFile(fileSystem, {
+        sourcePath: pickedPath,
+        bookDirectory: getBookDirectory(fileSystem, bookId),
+        allowedKinds: KINDS_BY_ROLE[role],
+        onProgress,
+      });
+      newPaths.push(item.localPath);
+      return await saveItem(bookId, item, role);
+    } catch (error) {
+      return translateImportError(error);
+    } finally {
+      await books.removeUnreferencedFiles(bookId, newPaths);
+    }
+  };
+
   return {
+    // Imports have their own queue: they keep their order, and do not delay an autosave.
+    importMedia: (bookId, ...request) => enqueueImport(bookId, () => runImport(bookId, ...request)),
     removeMedia: (bookId, mediaId) =>
       updateMedia(bookId, (document) => removeMediaItem(document, mediaId)),
-
-    async importMedia(bookId, pickedPath, role, onProgress) {
-      const opened = await books.openBook(bookId);
-      if (opened.outcome === 'failed') {
-        await removeObsoletePath(fileSystem, pickedPath);
-        return opened;
-      }
-      const newPaths: string[] = [];
-      try {
-        const item = await importMediaFile(fileSystem, {
-          sourcePath: pickedPath,
-          bookDirectory: getBookDirectory(fileSystem, bookId),
-          allowedKinds: KINDS_BY_ROLE[role],
-          onProgress,
-        });
-        newPaths.push(item.localPath);
-        return await saveItem(bookId, item, role);
-      } catch (error) {
-        return translateImportError(error);
-      } finally {
-        await books.removeUnreferencedFiles(bookId, newPaths);
-      }
-    },
   };
 }

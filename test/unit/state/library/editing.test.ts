@@ -97,6 +97,15 @@ test('a save on a full disk fails and leaves the document in memory unchanged', 
   expect(store.getState().documents.book).toEqual(document);
 });
 
+test('a save fails when the write is cut short without an error', async () => {
+  const { updateBook, fileSystem } = await startWithBook();
+  jest
+    .spyOn(fileSystem, 'writeBytes')
+    .mockImplementationOnce((path, bytes) => fileSystem.writeBytes(path, bytes.slice(0, -1)));
+
+  expect(await updateBook('book', appendToTitle('!'))).toMatchObject({ outcome: 'failed' });
+});
+
 test('refuses to save a document that could not be loaded again', async () => {
   const { updateBook } = await startWithBook();
 
