@@ -1,6 +1,10 @@
-import type { MediaItem, MediaKind, MediaType } from '@/domain/book';
+import type { MediaItem, MediaKind } from '@/domain/book';
 import { createUuid } from '@/domain/createUuid';
-import { identifyMediaType, MEDIA_SIGNATURE_BYTE_LENGTH } from '@/media/identifyMediaType';
+import {
+  FILE_EXTENSIONS,
+  identifyMediaType,
+  MEDIA_SIGNATURE_BYTE_LENGTH,
+} from '@/media/mediaTypes';
 import type { FileSystem } from '@/services/FileSystem';
 
 import { MEDIA_DIRECTORY } from './fileLayout';
@@ -10,13 +14,6 @@ import { type PreparedMedia, prepareImage, prepareVideo } from './mediaImportSou
 export const MAX_VIDEO_BYTE_LENGTH = 1_000_000_000;
 /** A picture is processed in memory. An uncompressed 2,048 px PNG takes 17 MB. */
 export const MAX_IMAGE_BYTE_LENGTH = 30_000_000;
-
-const EXTENSIONS: Record<MediaType, string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/gif': 'gif',
-  'video/mp4': 'mp4',
-};
 
 export interface MediaImportRequest {
   /** A temporary file. It is moved or removed, also when the import fails. */
@@ -70,7 +67,7 @@ async function prepareItem(
   const { properties, saveFile } =
     mediaType === 'video/mp4' ? await prepareVideo(source) : await prepareImage(source, mediaType);
   const id = createUuid();
-  const localPath = `${MEDIA_DIRECTORY}/${id}.${EXTENSIONS[mediaType]}`;
+  const localPath = `${MEDIA_DIRECTORY}/${id}.${FILE_EXTENSIONS[mediaType]}`;
   const placement = { order: 0, isCover: false, lineIndex: null, description: '' };
   return { item: { id, kind, mediaType, localPath, ...properties, ...placement }, saveFile };
 }

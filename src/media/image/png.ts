@@ -1,6 +1,4 @@
 /** PNG chunks: a length, a type, the data and a CRC. */
-import CRC32 from 'crc-32';
-
 import {
   concatBytes,
   encodeAscii,
@@ -9,6 +7,7 @@ import {
   readUint,
   sliceBytes,
 } from '@/media/bytes';
+import { updateCrc32 } from '@/media/crc32';
 import { MediaFormatError } from '@/media/MediaFormatError';
 
 import { type CleanImage, createCleanImage } from './cleanImage';
@@ -64,6 +63,6 @@ function parseChunks(bytes: Uint8Array): Chunk[] {
 function encodeExifChunk(orientation: number): Uint8Array {
   const data = encodeOrientation(orientation);
   const typeAndData = concatBytes([encodeAscii('eXIf'), data]);
-  const crc32 = CRC32.buf(typeAndData);
+  const crc32 = updateCrc32(typeAndData);
   return concatBytes([encodeUint32s([data.length]), typeAndData, encodeUint32s([crc32])]);
 }

@@ -70,7 +70,7 @@ async function readFileBoxes(
     const remainingByteLength = fileByteLength - offset;
     const readByteLength = Math.min(LARGE_BOX_HEADER_BYTE_LENGTH, remainingByteLength);
     const bytes = await fileSystem.readRange(path, offset, readByteLength);
-    const header = parseBoxHeader(bytes, 0, remainingByteLength);
+    const header = parseFileBoxHeader(bytes, remainingByteLength, boxes);
     if (header.type === 'moof') {
       throw new MediaFormatError('unsupported', 'fragmented MP4 (box moof) is not supported');
     }
@@ -81,4 +81,25 @@ async function readFileBoxes(
     offset += header.byteLength;
   }
   return boxes;
+}
+
+/** Some cameras append a trailer that is not a box. After a complete movie it counts as `free`. */
+function parseFileBoxHeader(
+  bytes: Uint8Array,
+  remainingByteLength: number,
+  previousBoxes: readonly FileBox[],
+): BoxHeader {
+  try {
+    return parseBoxHeader(bytes, 0, remainingByteLength);
+  } catch (error) {
+    const previousTypes = previousBoxes.map((box) => box.type);
+    if (!previousTypes.includes('moov') || !previousTypes.includes('mdat')) {
+      throw error;
+    }
+    return {
+      type: 'free',
+      headerByteLength: BOX_HEADER_BYTE_LENGTH,
+      byteLength: remainingByteLength,
+    };
+  }
 }

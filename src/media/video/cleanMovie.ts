@@ -11,8 +11,6 @@ import {
   VIDEO_HANDLER_TYPE,
 } from '@/media/mp4/tracks';
 
-export const FREE_BOX_TYPE = encodeAscii('free');
-
 /** The children that playback needs. All others are erased, among them `udta`, `meta` and `uuid`. */
 const KEPT_TYPES_BY_CONTAINER = new Map([
   ['moov', ['mvhd', 'trak']],
@@ -71,6 +69,6 @@ function cleanPayloadInPlace(type: string, payload: Uint8Array): void {
 }
 
 function eraseBox(box: Box): void {
-  box.header.set(FREE_BOX_TYPE, BOX_TYPE_OFFSET);
+  box.header.set(encodeAscii('free'), BOX_TYPE_OFFSET);
   box.payload.fill(0);
 }

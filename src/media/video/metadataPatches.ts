@@ -5,27 +5,31 @@
 import type { ByteRange } from '@/domain/book';
 import { CHUNK_BYTE_LENGTH, splitIntoChunks } from '@/media/fileChunks';
 import { MediaFormatError } from '@/media/MediaFormatError';
-import { BOX_TYPE_OFFSET, parseBoxes } from '@/media/mp4/boxes';
+import { BOX_HEADER_BYTE_LENGTH, parseBoxes } from '@/media/mp4/boxes';
+import { encodeBoxHeader } from '@/media/mp4/encodeBox';
 import { type FileBox, getPayloadRange, type Mp4Layout } from '@/media/mp4/fileBoxes';
 import { getSampleRuns, parseSampleTable } from '@/media/mp4/sampleTable';
 import { parseSampleTableBoxes, parseTracks } from '@/media/mp4/tracks';
 
-import { cleanMoviePayload, FREE_BOX_TYPE, isAudioOrVideo } from './cleanMovie';
+import { cleanMoviePayload, isAudioOrVideo } from './cleanMovie';
 
 export interface FilePatch {
   offset: number;
   bytes: Uint8Array;
 }
 
-/** Returns the writes that remove the metadata. */
+/** Returns the writes that remove the metadata, in the order to apply them. */
 export function createMetadataPatches(layout: Mp4Layout): FilePatch[] {
   // An existing `free` box is erased too: an editor may have left an earlier `moov` in it.
   const erasedBoxes = layout.fileBoxes.filter(
     (box) => box !== layout.movieBox && box.type !== 'ftyp' && box.type !== 'mdat',
   );
   return [
-    ...createZeroPatches([...getMetadataSampleRanges(layout), ...erasedBoxes.map(getPayloadRange)]),
-    ...erasedBoxes.map((box) => ({ offset: box.offset + BOX_TYPE_OFFSET, bytes: FREE_BOX_TYPE })),
+    ...createZeroPatches([...getMetadataSampleRanges(layout), ...erasedBoxes]),
+    ...erasedBoxes.map(({ offset, byteLength }) => ({
+      offset,
+      bytes: encodeBoxHeader('free', byteLength - BOX_HEADER_BYTE_LENGTH),
+    })),
     {
       offset: getPayloadRange(layout.movieBox).offset,
       bytes: cleanMoviePayload(layout.moviePayload),

@@ -7,6 +7,13 @@ import { hasMp4Signature } from './mp4/fileBoxes';
 
 export const MEDIA_SIGNATURE_BYTE_LENGTH = 12;
 
+export const FILE_EXTENSIONS: Record<MediaType, string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/gif': 'gif',
+  'video/mp4': 'mp4',
+};
+
 /** HEIF and AVIF pictures use the box structure of MP4, and differ in the major brand. */
 const STILL_IMAGE_BRANDS = ['heic', 'heix', 'hevc', 'mif1', 'msf1', 'avif', 'avis'];
 const MAJOR_BRAND_OFFSET = 8;
