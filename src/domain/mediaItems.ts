@@ -5,6 +5,8 @@ import { clampLineIndex } from './imageLine';
 /** Pictures and video together; the cover is not counted. */
 export const MAX_MEDIA_ITEM_COUNT = 5;
 
+const H264_SAMPLE_ENTRY_TYPES = ['avc1', 'avc3'];
+
 export type MediaRefusal = 'limitReached' | 'secondVideo';
 
 /** An imported file that has no position in a book yet. */
@@ -26,6 +28,11 @@ export function getMediaRefusal(document: BookDocument, kind: MediaKind): MediaR
   const items = getInlineMediaItems(document);
   if (kind === 'video' && items.some((item) => item.kind === 'video')) return 'secondVideo';
   return items.length >= MAX_MEDIA_ITEM_COUNT ? 'limitReached' : null;
+}
+
+/** True for a video that is not H.264, which some reading apps cannot play. */
+export function hasUncommonCodec(item: MediaItem): boolean {
+  return item.kind === 'video' && !H264_SAMPLE_ENTRY_TYPES.includes(item.videoCodec ?? '');
 }
 
 function createMediaItem(file: MediaFile): MediaItem {

@@ -1,4 +1,4 @@
-import type { BookDocument } from '@/domain/book';
+import type { Book, BookDocument, TextFieldName, TextRange } from '@/domain/book';
 import { FIELD_RULES } from '@/domain/bookFields';
 import { TEXT_FIELD_NAMES } from '@/domain/ruby/fieldSpans';
 import { getNormalizationSteps, normalizeText } from '@/domain/text/normalization';
@@ -18,4 +18,11 @@ export function normalizeBookText(document: BookDocument): BookDocument {
   const author = normalizeText(document.book.author, FIELD_RULES.author);
   if (author === document.book.author) return normalized;
   return { ...normalized, book: { ...normalized.book, author } };
+}
+
+/** Returns the range that the text in `range` has after `normalizeBookText`. */
+export function getNormalizedRange(book: Book, field: TextFieldName, range: TextRange): TextRange {
+  const mapOffset = (offset: number): number =>
+    normalizeText(book[field].slice(0, offset), FIELD_RULES[field]).length;
+  return { start: mapOffset(range.start), end: mapOffset(range.end) };
 }

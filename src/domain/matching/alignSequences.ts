@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
 
-export interface IndexPair {
+interface IndexPair {
   oldIndex: number;
   newIndex: number;
 }

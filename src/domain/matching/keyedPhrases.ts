@@ -1,4 +1,5 @@
 import type { DetachedClip, Phrase } from '@/domain/book';
+import { isBodyPhrase } from '@/domain/phrases/splitPhrases';
 import { INVISIBLE_CHARACTERS } from '@/domain/text/characters';
 
 /** What identifies one occurrence of a phrase: its text, its neighbours' text and its offset. */
@@ -10,13 +11,23 @@ export interface KeyedPhrase extends PhraseContext {
 
 const IGNORED_CHARACTER = new RegExp(String.raw`[\u200c-\u200d${INVISIBLE_CHARACTERS}]`, 'g');
 
-/** Texts that differ only in indentation, character width or invisible characters share a key. */
-function getMatchKey(text: string): string {
-  return text.replace(IGNORED_CHARACTER, '').normalize('NFKC').replace(/\s+/g, ' ').trim();
+/**
+ * Texts that differ only in indentation, character width or invisible characters share a key.
+ * All texts are converted as one string, because each call has a high fixed cost without a JIT.
+ */
+function getMatchKeys(phrases: Phrase[]): string[] {
+  return phrases
+    .map((phrase) => (isBodyPhrase(phrase) ? phrase.text : phrase.text.replaceAll('\n', ' ')))
+    .join('\n')
+    .replace(IGNORED_CHARACTER, '')
+    .normalize('NFKC')
+    .replace(/[^\S\n]+/g, ' ')
+    .split('\n')
+    .map((key) => key.trim());
 }
 
 export function createKeyedPhrases(phrases: Phrase[]): KeyedPhrase[] {
-  const matchKeys = phrases.map((phrase) => getMatchKey(phrase.text));
+  const matchKeys = getMatchKeys(phrases);
   return phrases.map((phrase, index) => ({
     phrase,
     matchKey: matchKeys[index] ?? '',
@@ -24,4 +35,9 @@ export function createKeyedPhrases(phrases: Phrase[]): KeyedPhrase[] {
     nextMatchKey: matchKeys[index + 1] ?? '',
     phraseStart: phrase.start,
   }));
+}
+
+/** Keys are trimmed, so only their text without spaces is independent of the phrase boundaries. */
+export function removeSpaces(matchKey: string): string {
+  return matchKey.replaceAll(' ', '');
 }

@@ -35,6 +35,7 @@ function isInsideNumber({ before, text, after }: DelimiterRun): boolean {
 }
 
 function hasSentencePeriod({ before, text, after }: DelimiterRun): boolean {
+  if (text.includes(',')) return false;
   if (ELLIPSIS.test(text)) return CAPITALIZED_WORD.test(after);
   if (text === '.' && hasLetterOrDigit(after.charAt(0))) return false;
   if (text.trim() === '.' && TITLE_ABBREVIATION.test(before)) return false;

@@ -18,15 +18,13 @@ export function setSplitOptions(
   return syncPhrases({ ...synced, book: { ...synced.book, ...options } });
 }
 
-/** Counts the clips that `options` would detach, apart from those that pending edits detach. */
-export function countClipsDetachedByOptions(
-  document: BookDocument,
-  options: Partial<SplitOptions>,
-): number {
-  if (document.clips.length === 0) return 0;
-  const synced = syncPhrases(document);
-  const retainedClips = getClipsByPhraseId(setSplitOptions(synced, options));
-  return synced.clips.filter((clip) => !retainedClips.has(clip.phraseId)).length;
+/**
+ * Counts the clips that `document` has and `changedDocument` lacks. Both are synced first, so clips
+ * that pending text edits detach are not counted.
+ */
+export function countDetachedClips(document: BookDocument, changedDocument: BookDocument): number {
+  const retainedClips = getClipsByPhraseId(syncPhrases(changedDocument));
+  return syncPhrases(document).clips.filter((clip) => !retainedClips.has(clip.phraseId)).length;
 }
 
 /** True when turning on "also periods" would split a Latin-script line of the body. */

@@ -5,16 +5,17 @@ import {
 } from '@/domain/text/replacements';
 
 /** Pattern source of an editor's note, which may quote another note. */
-export const NOTE_SOURCE = String.raw`［＃(?:[^［］\n]|［[^［］\n]*］)*］`;
+export const NOTE_SOURCE = String.raw`［[＃※](?:[^［］\n]|［[^［］\n]*］)*］`;
 
 /** Title, subtitle, author and translator: short unindented lines that are not sentences. */
 const TITLE_LINES_SOURCE = String.raw`^\n*(?:[^\s。][^\n。]{0,80}\n){2,6}\s*\n`;
-const LEGEND_SOURCE = String.raw`-{20,}\n+(?:[【［]?(?:テキスト中に現れる記号|表記)について|《》：)[^]{0,3000}?\n-{20,}\n*`;
+const LEGEND_SOURCE = String.raw`(?:-{20,}\n+)?(?:[【［《](?:テキスト中に現れる記号|表記)について|《》：)[^]{0,3000}?\n-{20,}\n*`;
 
 const TITLE_LINES = new RegExp(TITLE_LINES_SOURCE, 'g');
 const LEGEND = new RegExp(`^${LEGEND_SOURCE}`, 'gm');
 /** Stops at the closing credit, so that a second story pasted after the first is kept. */
-const COLOPHON = /\n(?:翻訳の)?底本(?:・初出)?[：:][^]*?(?:ボランティアの皆さんです。|$)/g;
+const COLOPHON =
+  /\n(?:(?:翻訳の)?底本(?:・初出)?[：:]|.{0,20}日青空文庫公開)[^]*?(?:ボランティアの皆さんです。|$)/g;
 const NOTE_LINE = new RegExp(String.raw`^[ \u3000]*(?:${NOTE_SOURCE})+\n`, 'gm');
 /** The first alternative consumes the notes that describe a ※, which are resolved later. */
 const NOTE = new RegExp(`※${NOTE_SOURCE}|${NOTE_SOURCE}`, 'g');

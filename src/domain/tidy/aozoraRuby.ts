@@ -17,7 +17,8 @@ interface RubyNotation {
 
 const BRACKETED_READING = /《[^《》\n]+》/g;
 /** 《》 are also ordinary brackets, so a text needs one reading that can be nothing else. */
-const UNAMBIGUOUS_RUBY = /[\p{Script=Han}\p{M}］]《[ぁ-ヾ／″＼]+》|[｜|][^｜|《\n]+《[^《》\n]+》/u;
+const UNAMBIGUOUS_RUBY =
+  /[\p{Script=Han}\p{Lu}\p{Ll}\p{N}\p{M}\p{So}］]《[ぁ-ヾ／″＼]+》|[｜|][^｜|《\n]+《[^《》\n]+》/u;
 const KANJI = /\p{Script=Han}/u;
 /** Without a marker, the base is the preceding run of one script. */
 const SCRIPT_RUN = new RegExp(

@@ -11,7 +11,7 @@ interface LineBreak {
 
 /** In wrapped text, at least this share of the mid-sentence breaks follows a full line. */
 const MIN_FULL_LINE_SHARE = 0.75;
-/** In wrapped text, at least this share of the full lines ends in mid-sentence. */
+/** In wrapped text, at least this share of the long lines is full and ends in mid-sentence. */
 const MIN_MID_SENTENCE_SHARE = 0.4;
 const MIN_EVIDENCE_COUNT = 2;
 /** No page or mail program wraps at more columns than this. */
@@ -55,14 +55,16 @@ function selectWraps(breaks: LineBreak[], rules: WrapRules): LineBreak[] {
   const wrapWidth = getMedianWidth(midSentenceBreaks);
   if (wrapWidth < rules.minWrapWidth || wrapWidth > MAX_WRAP_WIDTH) return [];
 
-  const isFull = ({ line, nextLine }: LineBreak): boolean =>
-    getLineWidth(line.text) <= wrapWidth * MAX_WIDTH_RATIO &&
-    rules.isLineFull(line.text, nextLine.text, wrapWidth);
+  const isOverlong = ({ line }: LineBreak): boolean =>
+    getLineWidth(line.text) > wrapWidth * MAX_WIDTH_RATIO;
+  const isFull = (lineBreak: LineBreak): boolean =>
+    !isOverlong(lineBreak) &&
+    rules.isLineFull(lineBreak.line.text, lineBreak.nextLine.text, wrapWidth);
   const fullBreaks = breaks.filter(isFull);
   const requiredEvidenceCount = Math.max(
     MIN_EVIDENCE_COUNT,
     midSentenceBreaks.length * MIN_FULL_LINE_SHARE,
-    fullBreaks.length * MIN_MID_SENTENCE_SHARE,
+    (fullBreaks.length + breaks.filter(isOverlong).length) * MIN_MID_SENTENCE_SHARE,
   );
   if (midSentenceBreaks.filter(isFull).length < requiredEvidenceCount) return [];
   return fullBreaks.filter(
