@@ -15,7 +15,8 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       roots: ['<rootDir>/test/integration'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/app/setUpIntegrationTests.ts'],
       transform,
       transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|lucide-react-native|standard-navigation))',

@@ -3,13 +3,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 /** `notAsked` is granted by a request, `denied` refuses each request, `blocked` needs Settings. */
 export type MicrophoneAccess = 'allowed' | 'notAsked' | 'denied' | 'blocked';
 
-/** Conditions of the simulated device. Each lasts until it is changed. */
-export interface Faults {
+export interface StorageFaults {
   /** No free space is reported, and every operation that needs space fails. */
   isDiskFull: boolean;
   /** Free space is reported, but every operation that changes a file fails. */
   shouldFailWrites: boolean;
   isStorageSlow: boolean;
+}
+
+/** Conditions of the simulated device. Each lasts until it is changed. */
+export interface Faults extends StorageFaults {
   isMicrophoneStartSlow: boolean;
   microphoneAccess: MicrophoneAccess;
   isPhotoAccessDenied: boolean;

@@ -52,7 +52,7 @@ export function createPreviewServices(
     },
     keyValueStore: createFileKeyValueStore(fileSystem),
     locale: { getLanguageTags: () => [language] },
-    mediaPicker: createBrowserMediaPicker(fileSystem, faults),
+    mediaPicker: createBrowserMediaPicker(host.fileSystem, faults),
     packer: createPacker({ fileSystem, bundledFonts: browserBundledFonts, clock: browserClock }),
     permissions: createBrowserPermissions(platform, faults),
     player: createBrowserPlayer(fileSystem, activity),

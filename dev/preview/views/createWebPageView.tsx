@@ -10,7 +10,6 @@ import { useStore } from 'zustand';
 
 import type { WebPageViewProps } from '@/services/views';
 
-import { useRenderFault } from '../../faults/useRenderFault';
 import type { PreviewHost } from '../previewHost';
 
 const FRAME_STYLE: CSSProperties = { flex: 1, width: '100%', minHeight: 0, border: 0 };
@@ -22,8 +21,8 @@ export function createWebPageView({
   return function WebPageView(props): ReactNode {
     const { ref, url, backgroundColor, accessibilityLabel, onMessage, onLoadError } = props;
     const processId = useStore(pageProcessId);
+    const shouldThrow = useStore(faults, (state) => state.shouldThrowOnRender);
     const frameRef = useRef<HTMLIFrameElement>(null);
-    useRenderFault(faults);
 
     useImperativeHandle(ref, () => ({
       runScript(source) {
@@ -46,6 +45,7 @@ export function createWebPageView({
       if (!frameRef.current?.contentDocument) onLoadError();
     }
 
+    if (shouldThrow) throw new Error('shouldThrowOnRender is true');
     return (
       <iframe
         key={`${processId} ${url}`}

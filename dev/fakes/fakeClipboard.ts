@@ -1,0 +1,16 @@
+import type { Clipboard } from '@/services/system';
+
+export interface FakeClipboard extends Clipboard {
+  setText(text: string): void;
+}
+
+export function createFakeClipboard(): FakeClipboard {
+  let currentText = '';
+
+  return {
+    readText: async () => currentText,
+    setText(text) {
+      currentText = text;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { SplashScreen } from '@/services/system';
+
+export interface FakeSplashScreen extends SplashScreen {
+  isVisible(): boolean;
+}
+
+export function createFakeSplashScreen(): FakeSplashScreen {
+  let isVisible = true;
+
+  return {
+    isVisible: () => isVisible,
+    async hideSplash() {
+      isVisible = false;
+    },
+  };
+}
