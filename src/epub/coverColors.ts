@@ -7,8 +7,8 @@ export interface CoverColors {
   stroke: string;
 }
 
-/** Omits yellow and lime, which turn olive when dark and hide the yellow stroke. */
-const COVER_HUES = [14, 146, 170, 196, 218, 256, 290, 336];
+/** Omits orange to lime, which turn brown and olive at this lightness. */
+const COVER_HUES = [146, 170, 196, 218, 256, 290, 328, 354];
 
 /** Returns a hue in degrees that is constant for `bookId`. */
 export function getCoverHue(bookId: string): number {

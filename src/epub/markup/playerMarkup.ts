@@ -8,7 +8,8 @@ import { escapeXml } from './escapeXml';
 const ICON_PATHS = {
   play: 'M7 4.5v15L19.5 12z',
   pause: 'M6.5 5h3v14h-3zM14.5 5h3v14h-3z',
-  turtle: 'M2 13.5a7 7.5 0 0 1 14 0zM4 17h2v2H4zM12 17h2v2h-2zM19 13V10.5a2 2 0 1 1 2 2z',
+  turtle:
+    'M1 15l2-1.5a6.5 6.5 0 0 1 13 0l2.5-1a2 2 0 1 1 2 1L18 15zM5 16l-.5 2.5h1.5l.5-2.5zM12.5 16l.5 2.5h1.5L14 16z',
   step: 'M5 5.5v13L15 12zM18.5 5.5h1v13h-1z',
 };
 

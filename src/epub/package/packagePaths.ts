@@ -1,6 +1,7 @@
-import type { BookDocument, MediaItem, MediaType } from '@/domain/book';
+import type { BookDocument, MediaItem } from '@/domain/book';
 import { getBookLanguage } from '@/domain/bookLanguage';
 import { getCoverItem, getInlineMediaItems } from '@/domain/mediaItems';
+import { FILE_EXTENSIONS } from '@/media/mediaTypes';
 
 const CONTENT_DIRECTORY = 'EPUB';
 
@@ -15,13 +16,6 @@ export const HREFS = {
   overlay: 'text.smil',
   audio: 'audio/narration.m4a',
   font: 'fonts/Andika.ttf',
-};
-
-const FILE_EXTENSIONS: Record<MediaType, string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/gif': 'gif',
-  'video/mp4': 'mp4',
 };
 
 export function getEntryPath(href: string): string {

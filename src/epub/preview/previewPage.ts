@@ -16,6 +16,9 @@ export interface PreviewPageOptions extends NarratedBodyOptions {
 export const PAUSE_PLAYBACK_SCRIPT =
   "document.querySelectorAll('audio, video').forEach((element) => element.pause());";
 
+/** Lets the app send the current theme again after the page has been reloaded. */
+const POST_READY_SCRIPT = "window.ReactNativeWebView?.postMessage('ready');";
+
 /** The book cannot pin its controls, since it knows neither the page colour nor the layout. */
 const STICKY_PLAYER_RULES = `
 body, main, #${PLAYER_IDS.root} { background-color: inherit; }
@@ -27,6 +30,6 @@ export function renderPreviewPage(document: BookDocument, options: PreviewPageOp
     fontUrls: options.fontUrls,
     css: `html { ${renderThemeDeclarations(options.themeName)} }${STICKY_PLAYER_RULES}`,
     bodyMarkup: renderNarratedBody(document, options),
-    script: PLAYER_SCRIPT,
+    script: PLAYER_SCRIPT + POST_READY_SCRIPT,
   });
 }

@@ -12,7 +12,7 @@ const MIN_TITLE_SIZE_EM = 0.75;
 const MAX_TITLE_SIZE_EM = 2.8;
 const TITLE_LINE_LENGTH_EM = 13;
 /** The area that the title's characters may cover, in square em. */
-const TITLE_AREA = { withPicture: 22, withoutPicture: 52 };
+const TITLE_AREA = { withPicture: 28, withoutPicture: 52 };
 const CHARACTER_WIDTH_EM = { en: 0.55, ja: 1 };
 
 /** The x and y of each star, in percent of the cover, and its radius in em. */
@@ -24,8 +24,8 @@ const STARS = [
   [94, 31, 0.12],
 ] as const;
 
-const MOON_AND_HILLS = `radial-gradient(circle at 84% 8%, #fff3c4 1.25em, rgba(255, 243, 196, 0.14) 1.3em, rgba(255, 243, 196, 0.14) 2.2em, transparent 2.25em),
-    radial-gradient(78% 20% at 14% 104%, rgba(0, 0, 0, 0.22) 99.4%, transparent),
+const MOON = `radial-gradient(circle at 84% 8%, #fff3c4 1.25em, rgba(255, 243, 196, 0.14) 1.3em, rgba(255, 243, 196, 0.14) 2.2em, transparent 2.25em)`;
+const HILLS = `radial-gradient(78% 20% at 14% 104%, rgba(0, 0, 0, 0.22) 99.4%, transparent),
     radial-gradient(82% 26% at 94% 106%, rgba(255, 255, 255, 0.1) 99.4%, transparent)`;
 
 const VERTICAL_TITLE_RULES = `
@@ -59,6 +59,7 @@ export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<
   const layout = getTextLayout(document);
   const colors = getCoverColors(book.id);
   const hasPicture = getCoverItem(document) !== null;
+  const sceneryLayers = hasPicture ? [HILLS] : [...STARS.map(renderStar), MOON, HILLS];
   const titleSizeEm = getTitleSizeEm(book.title, layout, hasPicture);
   return `${renderFontFaces(fontUrls)}${renderTypographyRules(layout)}
 body { margin: 0; }
@@ -81,8 +82,7 @@ body { margin: 0; }
   break-inside: avoid;
 }
 .cover${ID_SPECIFICITY} {
-  background-image: ${STARS.map(renderStar).join(',\n    ')},
-    ${MOON_AND_HILLS},
+  background-image: ${sceneryLayers.join(',\n    ')},
     linear-gradient(${colors.gradientStart}, ${colors.gradientEnd}) !important;
   -webkit-text-fill-color: ${colors.text};
 }

@@ -12,7 +12,7 @@ const PRESSED_BUTTON = `${CONTROLS} [aria-pressed="true"]`;
 export const PLAYER_RULES = `
 [hidden] { display: none !important; }
 .fallback { font-size: 0.8em; }
-${CONTROLS} { display: flex; flex-wrap: wrap; gap: 8px; break-inside: avoid; container-type: inline-size; }
+${CONTROLS} { display: flex; flex-wrap: wrap; gap: 8px; break-inside: avoid; }
 ${CONTROLS} button {
   display: grid;
   place-items: center;
@@ -58,10 +58,13 @@ ${PRESSED_BUTTON} {
 ${PLAY_BUTTON} svg, ${PRESSED_BUTTON} svg { fill: ${HIGHLIGHT_COLORS.text}; stroke: ${HIGHLIGHT_COLORS.text}; }
 .pause-face, .${PLAYING_CLASS} .play-face { visibility: hidden; }
 .${PLAYING_CLASS} .pause-face { visibility: visible; }
-@container (max-inline-size: 18em) {
-  ${CONTROLS} button { flex: 1; padding: 0.5em 0.3em; border-radius: 1.1em; }
-  .button-face { flex-direction: column; gap: 0.2em; }
-}
 @media (forced-colors: active) {
   ${PLAY_BUTTON} svg, ${PRESSED_BUTTON} svg { fill: currentColor; stroke: currentColor; }
+}`;
+
+/** Puts each icon above its label where a row of three horizontal buttons would not fit. */
+export const NARROW_PLAYER_RULES = `
+@media (max-width: 24em) {
+  ${CONTROLS} button { flex: 1; padding: 0.5em 0.3em; border-radius: 1.1em; }
+  .button-face { flex-direction: column; gap: 0.2em; }
 }`;

@@ -1,6 +1,8 @@
 import type { Book, BookDocument, MediaItem, RubySpan } from '@/domain/book';
+import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 import { syncPhrases } from '@/domain/phrases/syncPhrases';
 import { TEXT_FIELD_NAMES } from '@/domain/ruby/fieldSpans';
+import { getPhraseElementId } from '@/page/markupNames';
 
 import { createDraftDocument } from '../books/bookDocuments';
 
@@ -50,6 +52,17 @@ export const SPACED_KANA_BOOK = {
 
 export const VERTICAL_BOOK = { ...RUBY_BOOK, direction: 'vertical' } satisfies TestBook;
 
+const SPECIAL_TEXT = `a <b>"&amp;'</script> ]]> <!-- \u0000\u0008\u001b\u009f\uffff 😀 \ud83d z \udc00`;
+
+export const SPECIAL_CHARACTER_BOOK = {
+  title: SPECIAL_TEXT,
+  author: SPECIAL_TEXT,
+  heading: SPECIAL_TEXT,
+  bodyRaw: SPECIAL_TEXT,
+  readings: { z: SPECIAL_TEXT },
+  media: [COVER, PICTURE, VIDEO].map((item) => ({ ...item, description: SPECIAL_TEXT })),
+} satisfies TestBook;
+
 function createRubySpans(book: Book, readings: Record<string, string>): RubySpan[] {
   const spans = TEXT_FIELD_NAMES.flatMap((field) =>
     Object.entries(readings).flatMap(([baseText, reading]) =>
@@ -95,4 +108,11 @@ export function createTestDocument({
   const document = createDraftDocument({ ...fields, coverMediaId });
   const rubySpans = createRubySpans(document.book, readings);
   return syncPhrases({ ...document, mediaItems, rubySpans });
+}
+
+/** Returns the element id of each spoken phrase, in reading order. */
+export function getExpectedPhraseIds(testBook: TestBook) {
+  return getSpokenPhrases(createTestDocument(testBook)).map(({ index }) =>
+    getPhraseElementId(index),
+  );
 }

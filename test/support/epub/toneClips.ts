@@ -6,14 +6,15 @@ import type { FileSystem } from '@/services/FileSystem';
 import { getBookFilePath } from '@/storage/fileLayout';
 
 import { CAPTURE_FORMAT } from '../../../dev/audio/silentAudio';
-import { encodePcm } from '../audio/ffmpeg';
-import { createTone, getToneFrequencyHz, joinPcm } from '../audio/pcm';
+import { decodePcm, encodePcm } from '../audio/ffmpeg';
+import { createTone, getToneFrequencyHz, joinPcm, slicePcm } from '../audio/pcm';
 import { writeClips } from '../books/bookFiles';
 
 /** About 700 ms. */
 const CLIP_PACKET_COUNT = 30;
 const TONE_COUNT = 11;
 const TONE_STEP_HZ = 500;
+const MAX_ENCODER_DELAY_MS = 50;
 
 /** Each clip is one tone from its first sample to its last, so its sound identifies it. */
 export function getClipToneHz(clipIndex: number) {
@@ -44,5 +45,16 @@ export async function writeToneClips(fileSystem: FileSystem, document: BookDocum
       const clipPath = getBookFilePath(fileSystem, document.book.id, clip.localPath);
       return { ...clip, ...(await writeClipFile(fileSystem, capture, range, clipPath)) };
     }),
+  );
+}
+
+/** Decodes the narration, and returns the tone found between each clip's begin and end. */
+export function detectTonesInClips(
+  audioBytes: Uint8Array,
+  clips: { clipBeginMs: number; clipEndMs: number }[],
+) {
+  const samples = decodePcm(audioBytes);
+  return clips.map(({ clipBeginMs, clipEndMs }) =>
+    detectClipToneHz(slicePcm(samples, clipBeginMs + MAX_ENCODER_DELAY_MS, clipEndMs)),
   );
 }

@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { Page } from '@playwright/test';
+
+interface FoliateView extends HTMLElement {
+  book: { media: { activeClass: string } };
+  open(file: File): Promise<void>;
+  goTo(spineIndex: number): Promise<void>;
+  startMediaOverlay(): Promise<void>;
+}
+
+const TEXT_PAGE_SPINE_INDEX = 1;
+
+/** Runs in the page. Returns an array that receives the id of each phrase as it gets a fill. */
+function recordHighlightedIds(view: FoliateView) {
+  const highlightedIds: string[] = [];
+  view.addEventListener('load', (event) => {
+    const { doc } = (event as CustomEvent<{ doc: Document }>).detail;
+    new MutationObserver(() => {
+      for (const element of doc.getElementsByClassName(view.book.media.activeClass)) {
+        const hasFill = getComputedStyle(element).backgroundImage !== 'none';
+        if (hasFill && element.id !== highlightedIds.at(-1)) highlightedIds.push(element.id);
+      }
+    }).observe(doc, { attributeFilter: ['class'], subtree: true });
+  });
+  return highlightedIds;
+}
+
+/** Opens the book at its cover. */
+export async function openInFoliate(page: Page, epubBytes: Uint8Array) {
+  await page.goto(pathToFileURL(join(__dirname, 'foliate.html')).href);
+  const locator = page.locator('foliate-view');
+  const highlightedIds = await locator.evaluateHandle(recordHighlightedIds);
+  await locator.evaluate(async (view: FoliateView, base64) => {
+    const response = await fetch(`data:application/epub+zip;base64,${base64}`);
+    await view.open(new File([await response.blob()], 'book.epub'));
+    await view.goTo(0);
+  }, Buffer.from(epubBytes).toString('base64'));
+
+  return {
+    showTextPage: () =>
+      locator.evaluate((view: FoliateView, index) => view.goTo(index), TEXT_PAGE_SPINE_INDEX),
+    startOverlay: () => locator.evaluate((view: FoliateView) => view.startMediaOverlay()),
+    getHighlightedIds: () => highlightedIds.jsonValue(),
+  };
+}

@@ -1,0 +1,58 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { expect } from '@playwright/test';
+import which from 'which';
+
+import type { BrowserEngine } from './BrowserEngine';
+
+async function sendCommand(method: string, url: string, parameters?: object) {
+  const response = await fetch(url, { method, body: parameters && JSON.stringify(parameters) });
+  const { value } = await response.json();
+  if (!response.ok) throw new Error(`WebDriver ${method} ${url} failed: ${JSON.stringify(value)}`);
+  return value;
+}
+
+function createEngine(sessionUrl: string): BrowserEngine {
+  return {
+    loadPage: (url) => sendCommand('POST', `${sessionUrl}/url`, { url }),
+    evaluateExpression: (expression) =>
+      sendCommand('POST', `${sessionUrl}/execute/sync`, {
+        script: `return ${expression}`,
+        args: [],
+      }),
+    takeScreenshot: async () =>
+      Buffer.from(await sendCommand('GET', `${sessionUrl}/screenshot`), 'base64'),
+  };
+}
+
+async function withSession(driverUrl: string, run: (engine: BrowserEngine) => Promise<void>) {
+  await expect(() => sendCommand('GET', `${driverUrl}/status`)).toPass();
+  const { sessionId } = await sendCommand('POST', `${driverUrl}/session`, { capabilities: {} });
+  const sessionUrl = `${driverUrl}/session/${sessionId}`;
+  try {
+    await run(createEngine(sessionUrl));
+  } finally {
+    await sendCommand('DELETE', sessionUrl);
+  }
+}
+
+/** Runs WebKitGTK on a virtual display, through its WebDriver server on `port`. */
+export async function withWebKitEngine(
+  port: number,
+  run: (engine: BrowserEngine) => Promise<void>,
+) {
+  const driverPath = await which('WebKitWebDriver');
+  const xvfb = spawn(await which('Xvfb'), ['-displayfd', '1']);
+  const [displayNumber] = await once(xvfb.stdout, 'data');
+  const driver = spawn(driverPath, [`--port=${port}`], {
+    env: { ...process.env, DISPLAY: `:${parseInt(displayNumber)}` },
+    stdio: 'ignore',
+  });
+  try {
+    await withSession(`http://127.0.0.1:${port}`, run);
+  } finally {
+    driver.kill();
+    xvfb.kill();
+  }
+}
