@@ -12,32 +12,34 @@ async function getFreeByteCount(): Promise<number> {
 
 /** A file system in IndexedDB. Each `containerName` is a separate installation of the app. */
 export function createBrowserFileSystem(containerName: string): FileSystem {
-  const readBytes = bindTransaction(content.readBytes);
-  const writeBytes = bindTransaction(content.writeBytes);
+  const readBytes = bindTransaction('readonly', content.readBytes);
+  const writeBytes = bindTransaction('readwrite', content.writeBytes);
   const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
 
   return {
     documentDirectory: `/${containerName}/documents`,
     cacheDirectory: `/${containerName}/cache`,
-    createDirectory: bindTransaction(paths.createDirectory),
-    listDirectory: bindTransaction(paths.listDirectory),
-    hasPath: bindTransaction(paths.hasPath),
-    getByteLength: bindTransaction(content.getByteLength),
+    createDirectory: bindTransaction('readwrite', paths.createDirectory),
+    listDirectory: bindTransaction('readonly', paths.listDirectory),
+    hasPath: bindTransaction('readonly', paths.hasPath),
+    getByteLength: bindTransaction('readonly', content.getByteLength),
     getFreeByteCount,
     readBytes,
-    readRange: bindTransaction(content.readRange),
+    readRange: bindTransaction('readonly', content.readRange),
     readText: async (path) => decoder.decode(await readBytes(path)),
     writeBytes,
-    writeRange: bindTransaction(content.writeRange),
+    writeRange: bindTransaction('readwrite', content.writeRange),
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
-    appendBytes: bindTransaction(content.appendBytes),
-    moveFile: bindTransaction(paths.moveFile),
-    copyFile: bindTransaction(content.copyFile),
-    removePath: bindTransaction(paths.removePath),
+    appendBytes: bindTransaction('readwrite', content.appendBytes),
+    moveFile: bindTransaction('readwrite', paths.moveFile),
+    copyFile: bindTransaction('readwrite', content.copyFile),
+    removePath: bindTransaction('readwrite', paths.removePath),
     getFileUrl,
   };
 }
 
+export const createFilesAtomically = bindTransaction('readwrite', content.createFiles);
+
 export function removeContainer(containerName: string): Promise<void> {
-  return bindTransaction(paths.removePath)(`/${containerName}`);
+  return bindTransaction('readwrite', paths.removePath)(`/${containerName}`);
 }

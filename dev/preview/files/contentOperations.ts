@@ -1,6 +1,12 @@
 import { appendChunks, copyOverlap, getChunks, removeChunks } from './chunks';
 import type { FileEntry, FileTransaction } from './fileDatabase';
-import { createFileEntry, getFile, hasPath } from './pathOperations';
+import {
+  createDirectory,
+  createFileEntry,
+  getFile,
+  getParentPath,
+  hasPath,
+} from './pathOperations';
 
 async function getOrCreateFile(transaction: FileTransaction, path: string): Promise<FileEntry> {
   const isExisting = await hasPath(transaction, path);
@@ -66,4 +72,18 @@ export async function copyFile(
 ): Promise<void> {
   const bytes = await readBytes(transaction, sourcePath);
   await appendChunks(transaction, await createFileEntry(transaction, targetPath), bytes);
+}
+
+/** Creates new files together with their directories. */
+export async function createFiles(
+  transaction: FileTransaction,
+  files: { path: string; bytes: Uint8Array }[],
+): Promise<void> {
+  const directories = new Set(files.map(({ path }) => getParentPath(path)));
+  await Promise.all([...directories].map((path) => createDirectory(transaction, path)));
+  await Promise.all(
+    files.map(async ({ path, bytes }) =>
+      appendChunks(transaction, await createFileEntry(transaction, path), bytes),
+    ),
+  );
 }

@@ -44,11 +44,12 @@ function getDatabase(): Promise<IDBPDatabase<FileSchema>> {
 
 /** Returns a function that runs `operation` in its own transaction and resolves after the commit. */
 export function bindTransaction<Arguments extends unknown[], Result>(
+  mode: 'readonly' | 'readwrite',
   operation: (transaction: FileTransaction, ...rest: Arguments) => Promise<Result>,
 ): (...rest: Arguments) => Promise<Result> {
   return async (...rest) => {
     const database = await getDatabase();
-    const transaction: FileTransaction = database.transaction(['entries', 'chunks'], 'readwrite');
+    const transaction = database.transaction(['entries', 'chunks'], mode) as FileTransaction;
     const [result] = await Promise.all([operation(transaction, ...rest), transaction.done]);
     return result;
   };

@@ -18,9 +18,9 @@ const WEB_VIEW_MARKUP =
   '<script>window.ReactNativeWebView = { postMessage(data) { parent.postMessage(data); } };</script>' +
   '<style>* { scrollbar-width: none; }</style>';
 
-const hasPath = bindTransaction(paths.hasPath);
-const getByteLength = bindTransaction(content.getByteLength);
-const readRange = bindTransaction(content.readRange);
+const hasPath = bindTransaction('readonly', paths.hasPath);
+const getByteLength = bindTransaction('readonly', content.getByteLength);
+const readRange = bindTransaction('readonly', content.readRange);
 
 function getHeaders(path: string): Record<string, string> {
   const extension = path.slice(path.lastIndexOf('.') + 1);

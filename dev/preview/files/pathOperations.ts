@@ -5,7 +5,7 @@ import type { FileEntry, FileTransaction } from './fileDatabase';
 
 const ROOT_PATH = '';
 
-function getParentPath(path: string): string {
+export function getParentPath(path: string): string {
   if (!path.startsWith('/')) throw new Error(`path ${path} is not absolute`);
   return path.slice(0, path.lastIndexOf('/'));
 }
@@ -50,8 +50,10 @@ export async function listDirectory(
   transaction: FileTransaction,
   path: string,
 ): Promise<DirectoryEntry[]> {
-  await assertDirectory(transaction, path);
-  const children = await transaction.objectStore('entries').index('parentPath').getAll(path);
+  const [children] = await Promise.all([
+    transaction.objectStore('entries').index('parentPath').getAll(path),
+    assertDirectory(transaction, path),
+  ]);
   return children.map((child) => ({
     name: child.path.slice(path.length + 1),
     isDirectory: child.isDirectory,

@@ -4,10 +4,12 @@ import type { Clock, KeyValueStore } from '@/services/system';
 import { createBuildStore } from '@/state/buildStore';
 import { createLibraryStore } from '@/state/libraryStore';
 
+import { createMemoryFileSystem } from '../../../test/support/memoryFileSystem';
 import { createFakeClock } from '../../fakes/fakeClock';
 import { createFakeShareSheet } from '../../fakes/fakeShareSheet';
-import { removeContainer } from '../files/browserFileSystem';
+import { createFilesAtomically } from '../files/browserFileSystem';
 import type { LibraryName } from '../parameters';
+import { createFileKeyValueStore } from '../system/fileKeyValueStore';
 import { browserBundledFonts } from '../system/fonts';
 import { BOOKS_BY_LIBRARY } from './libraries';
 import { seedBook, type SeedContext } from './seedBook';
@@ -25,8 +27,9 @@ function getSampleBookId(index: number): string {
 async function createStores(
   fileSystem: FileSystem,
   clock: Clock,
+  keyValueStore: KeyValueStore,
 ): Promise<Pick<SeedContext, 'library' | 'buildStore'>> {
-  const libraryStore = createLibraryStore({ fileSystem, clock, keyValueStore: DISCARDING_STORE });
+  const libraryStore = createLibraryStore({ fileSystem, clock, keyValueStore });
   const packer = createPacker({ fileSystem, clock, bundledFonts: browserBundledFonts });
   const shareSheet = createFakeShareSheet(fileSystem);
   await libraryStore.getState().loadLibrary();
@@ -39,7 +42,9 @@ async function createStores(
 async function seedLibrary(libraryName: LibraryName, fileSystem: FileSystem): Promise<void> {
   const books = BOOKS_BY_LIBRARY[libraryName].toReversed();
   const clock = createFakeClock(new Date(Date.now() - books.length * BOOK_INTERVAL_MS));
-  const stores = await createStores(fileSystem, clock);
+  const hasDamage = books.some((book) => book.damageFiles);
+  const keyValueStore = hasDamage ? DISCARDING_STORE : createFileKeyValueStore(fileSystem);
+  const stores = await createStores(fileSystem, clock, keyValueStore);
 
   for (const [index, book] of books.entries()) {
     const bookId = getSampleBookId(index);
@@ -49,16 +54,18 @@ async function seedLibrary(libraryName: LibraryName, fileSystem: FileSystem): Pr
   }
 }
 
-/** Seeds the library unless an earlier page load finished doing so. */
+/** Seeds in memory and stores the result in one transaction, which is quick and never partial. */
 export function seedLibraryOnce(libraryName: LibraryName, fileSystem: FileSystem): Promise<void> {
-  const markerPath = `${fileSystem.documentDirectory}/seeded`;
-
-  return navigator.locks.request(markerPath, async () => {
-    if (await fileSystem.hasPath(markerPath)) return;
-    await removeContainer(libraryName);
-    await fileSystem.createDirectory(fileSystem.documentDirectory);
+  return navigator.locks.request(`seed-${libraryName}`, async () => {
+    if (await fileSystem.hasPath(fileSystem.documentDirectory)) return;
+    const memory = createMemoryFileSystem({ rootDirectory: `/${libraryName}` });
+    await seedLibrary(libraryName, memory);
+    const files = await Promise.all(
+      memory.listFilePaths().map(async (path) => ({ path, bytes: await memory.readBytes(path) })),
+    );
     await fileSystem.createDirectory(fileSystem.cacheDirectory);
-    await seedLibrary(libraryName, fileSystem);
-    await fileSystem.writeText(markerPath, '');
+    await createFilesAtomically(files);
+    // The empty library has no file that would create this directory.
+    await fileSystem.createDirectory(fileSystem.documentDirectory);
   });
 }

@@ -50,7 +50,7 @@ export function DeviceFrame({ device, platform, children }: DeviceFrameProps): R
         className="device"
         data-platform={platform}
         data-orientation={width > height ? 'landscape' : 'portrait'}
-        style={{ width, height, borderRadius: cornerRadius, scale }}
+        style={{ width, height, borderRadius: cornerRadius, transform: `scale(${scale})` }}
       >
         {topInset > 0 && <StatusBar height={topInset} />}
         {hasCameraCutout && <div className="camera-cutout" />}

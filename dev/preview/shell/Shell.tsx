@@ -6,13 +6,13 @@ import { removeContainer } from '../files/browserFileSystem';
 import iconUrl from '../icon.svg';
 import { getAppUrl } from '../parameters';
 import type { PreviewHost } from '../previewHost';
+import { BackgroundOverlay } from './BackgroundOverlay';
 import { DeviceControls } from './DeviceControls';
 import { DeviceFrame } from './DeviceFrame';
 import { DEVICES } from './devices';
 import { FaultControls } from './FaultControls';
 import { LibraryControls } from './LibraryControls';
 import { useShellSettings } from './shellSettings';
-import { SystemOverlay } from './SystemOverlay';
 
 export function Shell(): ReactNode {
   const { deviceName, platform, colorScheme, language, fontScale, hasSoftKeyboard, library } =
@@ -54,7 +54,7 @@ export function Shell(): ReactNode {
               onLoad={(event) => setHost(event.currentTarget.contentWindow?.nazoriPreview)}
             />
           )}
-          {host && <SystemOverlay faults={host.faults} />}
+          {host && <BackgroundOverlay faults={host.faults} />}
         </DeviceFrame>
       </main>
     </div>

@@ -113,15 +113,3 @@
     font-size: 15px;
   }
 }
-
-.call-indicator {
-  position: absolute;
-  inset: 9px 0 auto;
-  width: 112px;
-  height: 32px;
-  margin: auto;
-  border: 0;
-  border-radius: 16px;
-  background: #1e7a3e;
-  color: white;
-}

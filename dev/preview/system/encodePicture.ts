@@ -10,7 +10,7 @@ export function encodePicture(
   const width = Math.max(1, Math.round(picture.width * scale));
   const height = Math.max(1, Math.round(picture.height * scale));
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(picture, 0, 0, width, height);
+  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(picture, 0, 0, width, height);
   return canvas.convertToBlob({ type, quality: JPEG_QUALITY });
 }
 
