@@ -38,6 +38,14 @@ export interface BookRepository {
   removeUnreferencedFiles(savedDocument: BookDocument, localPaths: string[]): Promise<void>;
 }
 
+/** True when the body has changed and has not been split again. */
+function isAutosave(document: BookDocument, savedDocument: BookDocument): boolean {
+  return (
+    document.book.bodyRaw !== savedDocument.book.bodyRaw &&
+    document.phraseSourceHash === savedDocument.phraseSourceHash
+  );
+}
+
 export function createBookRepository(
   fileSystem: FileSystem,
   keyValueStore: KeyValueStore,
@@ -45,11 +53,20 @@ export function createBookRepository(
   let index: BookIndex = new Map();
 
   async function writeBook(document: BookDocument, fallbackRevision?: number): Promise<StoredBook> {
-    const summary = summarizeBook(document);
+    const summary = summarizeBook(syncPhrases(document));
     const revision = await writeRevision(fileSystem, document, fallbackRevision);
     index.set(document.book.id, { revision, summary });
     await writeBookIndex(keyValueStore, index);
     return { document, summary };
+  }
+
+  /**
+   * Splitting and matching for an exact summary would stall typing. The index entry is left stale
+   * instead, until the editor's last save or the next start-up replaces it.
+   */
+  async function writeAutosave(document: BookDocument): Promise<StoredBook> {
+    await writeRevision(fileSystem, document);
+    return { document, summary: summarizeBook(document) };
   }
 
   return {
@@ -79,7 +96,7 @@ export function createBookRepository(
 
     async saveBook(document, savedDocument) {
       validateChangedFields(document, savedDocument);
-      return writeBook(document);
+      return isAutosave(document, savedDocument) ? writeAutosave(document) : writeBook(document);
     },
 
     async deleteBook(bookId) {

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import type { BookDocument } from '@/domain/book';
+import type { BookDocument, BookStatus } from '@/domain/book';
 import { getBookLanguage } from '@/domain/bookLanguage';
 import { getBookStatus } from '@/domain/bookStatus';
 import { getCoverItem } from '@/domain/mediaItems';
-import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
-import { syncPhrases } from '@/domain/phrases/syncPhrases';
+import { getSpokenPhrases, isFullyRecorded } from '@/domain/phrases/spokenPhrases';
 
 import type { BookFailureReason } from './BookAccessError';
 import { directionSchema, languageSchema, localPathSchema } from './bookSchema';
@@ -33,9 +32,14 @@ export type LibraryEntry =
   | { id: string; isReadable: true; summary: BookSummary }
   | { id: string; isReadable: false; reason: BookFailureReason };
 
-export function summarizeBook(savedDocument: BookDocument): BookSummary {
-  // An autosaved document still holds the phrases of its earlier text.
-  const document = syncPhrases(savedDocument);
+/** Unlike getBookStatus, this never splits the text. */
+function getStoredStatus(document: BookDocument): BookStatus {
+  if (document.build) return getBookStatus(document);
+  return isFullyRecorded(document) ? 'recorded' : 'draft';
+}
+
+/** Uses the stored phrases, which after an autosave are still those of the earlier text. */
+export function summarizeBook(document: BookDocument): BookSummary {
   const { book, clips } = document;
   return {
     title: book.title,
@@ -43,7 +47,7 @@ export function summarizeBook(savedDocument: BookDocument): BookSummary {
     coverPath: getCoverItem(document)?.localPath ?? null,
     language: getBookLanguage(book),
     direction: book.direction,
-    status: getBookStatus(document),
+    status: getStoredStatus(document),
     spokenPhraseCount: getSpokenPhrases(document).length,
     recordedPhraseCount: clips.length,
     durationMs: clips.reduce((totalMs, clip) => totalMs + clip.durationMs, 0),

@@ -1,3 +1,4 @@
+import { syncPhrases } from '@/domain/phrases/syncPhrases';
 import type { FileSystem } from '@/services/FileSystem';
 import type { KeyValueStore } from '@/services/system';
 
@@ -28,7 +29,7 @@ async function prepareDirectories(fileSystem: FileSystem): Promise<void> {
 
 async function readIndexEntry(fileSystem: FileSystem, bookId: string): Promise<IndexEntry> {
   const { document, revision } = await readRevision(fileSystem, bookId);
-  return { revision, summary: summarizeBook(document) };
+  return { revision, summary: summarizeBook(syncPhrases(document)) };
 }
 
 /**

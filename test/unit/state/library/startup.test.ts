@@ -65,6 +65,15 @@ test('reads only the book whose index entry is stale', async () => {
   expect(readPaths).toEqual(['/documents/books/first/book.2.json']);
 });
 
+test('summarizes the edited text when the app ended during an edit', async () => {
+  const { updateBook, restartLibrary } = await startWithIndexedBooks();
+  await updateBook('first', setBookFields({ bodyRaw: '今日は雨。公園へ行った。' }));
+
+  const { entries } = await restartLibrary();
+
+  expect(entries[0]).toMatchObject({ summary: { status: 'draft', recordedPhraseCount: 2 } });
+});
+
 test('lists every book after the index is lost', async () => {
   const { keyValueStore, restartLibrary, entries } = await startWithIndexedBooks();
   keyValueStore.items.clear();
