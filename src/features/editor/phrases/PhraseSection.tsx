@@ -76,10 +76,12 @@ interface ActionRowProps {
 }
 
 function ActionRow({ label, count, icon, onPress }: ActionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const countSuffix = count === undefined ? '' : `, ${t('common.phraseCount', { count })}`;
   return (
     <>
       <Divider />
-      <Touchable onPress={onPress} style={styles.row}>
+      <Touchable aria-label={label + countSuffix} onPress={onPress} style={styles.row}>
         <AppText style={styles.rowLabel}>{label}</AppText>
         <AppText variant="count" color="secondaryText">
           {count}
