@@ -5,7 +5,7 @@ import { isBlankText } from './text/characters';
 import { getLeadingExcerpt, getTrailingExcerpt } from './text/excerpts';
 import { findNonBlankLines } from './text/lines';
 
-export const MAX_IMAGE_LINE_INDEX = 100;
+const MAX_IMAGE_LINE_INDEX = 100;
 
 /** The words on each side of a picture. An excerpt is empty when that side has no text. */
 export interface LineContext {

@@ -1,13 +1,11 @@
+import type { Phrase } from '@/domain/book';
 import { getPhraseField } from '@/domain/phrases/splitPhrases';
 
 import { alignParagraphs, type Passage } from './alignParagraphs';
 import { alignSequences } from './alignSequences';
 import { type KeyedPhrase, removeSpaces } from './keyedPhrases';
 
-interface PhrasePair {
-  oldPhrase: KeyedPhrase;
-  newPhrase: KeyedPhrase;
-}
+type PairListener = (oldPhrase: Phrase, newPhrase: Phrase) => void;
 
 function getPhraseKey({ phrase, matchKey }: KeyedPhrase): string {
   return `${getPhraseField(phrase)}:${matchKey}`;
@@ -24,30 +22,29 @@ function indexByOffset(phrases: KeyedPhrase[]): Map<number, KeyedPhrase> {
 }
 
 /** Pairs the phrases of a passage whose text is unchanged, although its boundaries may differ. */
-function pairByOffset({ oldPhrases, newPhrases }: Passage): PhrasePair[] {
+function pairByOffset({ oldPhrases, newPhrases }: Passage, onPair: PairListener): void {
   const oldPhrasesByOffset = indexByOffset(oldPhrases);
-  const pairs: PhrasePair[] = [];
   indexByOffset(newPhrases).forEach((newPhrase, offset) => {
     const oldPhrase = oldPhrasesByOffset.get(offset);
-    if (oldPhrase?.matchKey === newPhrase.matchKey) pairs.push({ oldPhrase, newPhrase });
+    if (oldPhrase?.matchKey === newPhrase.matchKey) onPair(oldPhrase.phrase, newPhrase.phrase);
   });
-  return pairs;
 }
 
-function pairByDiff({ oldPhrases, newPhrases }: Passage): PhrasePair[] {
+function pairByDiff({ oldPhrases, newPhrases }: Passage, onPair: PairListener): void {
   const indexPairs = alignSequences(oldPhrases.map(getPhraseKey), newPhrases.map(getPhraseKey));
-  return indexPairs.flatMap(({ oldIndex, newIndex }) => {
+  for (const { oldIndex, newIndex } of indexPairs) {
     const oldPhrase = oldPhrases[oldIndex];
     const newPhrase = newPhrases[newIndex];
-    return oldPhrase && newPhrase ? { oldPhrase, newPhrase } : [];
-  });
+    if (oldPhrase && newPhrase) onPair(oldPhrase.phrase, newPhrase.phrase);
+  }
 }
 
 /**
- * Pairs each unchanged phrase with its previous version. Whole paragraphs are aligned first: a diff
- * of phrases alone cannot tell which of two paragraphs with the same opening phrase was deleted.
+ * Calls `onPair` with both versions of each unchanged phrase. Whole paragraphs are aligned first: a
+ * diff of phrases cannot tell which of two paragraphs with the same opening phrase was deleted.
  */
-export function alignPhrases(oldPhrases: KeyedPhrase[], newPhrases: KeyedPhrase[]): PhrasePair[] {
-  const { unchangedPassages, changedPassages } = alignParagraphs({ oldPhrases, newPhrases });
-  return unchangedPassages.flatMap(pairByOffset).concat(changedPassages.flatMap(pairByDiff));
+export function alignPhrases(book: Passage, onPair: PairListener): void {
+  const { unchangedPassages, changedPassages } = alignParagraphs(book);
+  unchangedPassages.forEach((passage) => pairByOffset(passage, onPair));
+  changedPassages.forEach((passage) => pairByDiff(passage, onPair));
 }

@@ -1,18 +1,28 @@
-import type { BookDocument, DetachedClip, Phrase } from '@/domain/book';
-import { getClipsByPhraseId } from '@/domain/phrases/spokenPhrases';
+import type { BookDocument, Clip, Phrase } from '@/domain/book';
 
 import { alignPhrases } from './alignPhrases';
 import { createKeyedPhrases, type KeyedPhrase } from './keyedPhrases';
 import { reattachClips } from './reattachClips';
 
-function detachClips(document: BookDocument, removedPhrases: KeyedPhrase[]): DetachedClip[] {
-  const clipsByPhraseId = getClipsByPhraseId(document);
-  return removedPhrases.flatMap(
-    ({ phrase, matchKey, previousMatchKey, nextMatchKey, phraseStart }) => {
-      const clip = clipsByPhraseId.get(phrase.id);
-      return clip ? { clip, matchKey, previousMatchKey, nextMatchKey, phraseStart } : [];
-    },
-  );
+/** Moves the clips of `removedPhrases` to the detached clips. Both returned arrays are new. */
+function detachClips(
+  document: BookDocument,
+  removedPhrases: KeyedPhrase[],
+): Pick<BookDocument, 'clips' | 'detachedClips'> {
+  const removedById = new Map<string, KeyedPhrase>();
+  removedPhrases.forEach((removed) => removedById.set(removed.phrase.id, removed));
+  const clips: Clip[] = [];
+  const detachedClips = [...document.detachedClips];
+  for (const clip of document.clips) {
+    const removed = removedById.get(clip.phraseId);
+    if (removed) {
+      const { matchKey, previousMatchKey, nextMatchKey, phraseStart } = removed;
+      detachedClips.push({ clip, matchKey, previousMatchKey, nextMatchKey, phraseStart });
+    } else {
+      clips.push(clip);
+    }
+  }
+  return { clips, detachedClips };
 }
 
 /**
@@ -28,27 +38,27 @@ export function matchClips(
 
   const previousIds = new Array<string | null>(newPhrases.length).fill(null);
   const isRetained = new Array<boolean>(oldPhrases.length).fill(false);
-  for (const { oldPhrase, newPhrase } of alignPhrases(oldPhrases, newPhrases)) {
-    previousIds[newPhrase.phrase.index] = oldPhrase.phrase.id;
-    isRetained[oldPhrase.phrase.index] = true;
-  }
+  alignPhrases({ oldPhrases, newPhrases }, (oldPhrase, newPhrase) => {
+    previousIds[newPhrase.index] = oldPhrase.id;
+    isRetained[oldPhrase.index] = true;
+  });
 
   const removedPhrases = oldPhrases.filter(({ phrase }) => !isRetained[phrase.index]);
   const addedPhrases = newPhrases.filter(
     ({ phrase }) => phrase.isSpoken && previousIds[phrase.index] === null,
   );
-  const detachedClips = document.detachedClips.concat(detachClips(document, removedPhrases));
+  const { clips, detachedClips } = detachClips(document, removedPhrases);
   const assignments = reattachClips(detachedClips, addedPhrases);
-
-  const removedIds = new Set(removedPhrases.map(({ phrase }) => phrase.id));
-  const clips = document.clips.filter((clip) => !removedIds.has(clip.phraseId));
   assignments.forEach(({ phrase }, { clip }) => {
     previousIds[phrase.index] = clip.phraseId;
     clips.push(clip);
   });
 
   return {
-    phrases: phrases.map((phrase) => ({ ...phrase, id: previousIds[phrase.index] ?? phrase.id })),
+    phrases: phrases.map((phrase) => {
+      const id = previousIds[phrase.index];
+      return id ? { ...phrase, id } : phrase;
+    }),
     clips,
     detachedClips: detachedClips.filter((detachedClip) => !assignments.has(detachedClip)),
   };

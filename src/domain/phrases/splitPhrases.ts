@@ -17,17 +17,14 @@ export function getPhraseField(phrase: Phrase): TextFieldName {
 }
 
 /** Splits the current text into the title, the heading or blank phrase, and the body phrases. */
-export function splitPhrases(
-  document: BookDocument,
-  createPhraseId: (index: number) => string,
-): Phrase[] {
+export function splitPhrases(document: BookDocument, idPrefix: string): Phrase[] {
   const { book } = document;
   const phrases: Phrase[] = [];
 
   function appendPhrase(field: TextFieldName, range: TextRange, paragraphIndex: number): void {
     const text = book[field].slice(range.start, range.end);
     phrases.push({
-      id: createPhraseId(phrases.length),
+      id: `${idPrefix}${phrases.length}`,
       index: phrases.length,
       paragraphIndex,
       start: range.start,

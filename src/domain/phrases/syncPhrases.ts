@@ -19,17 +19,18 @@ function getPhraseSourceHash(document: BookDocument): string {
 }
 
 /** Ids derive from `sourceHash`, so syncing is deterministic and an id never names other text. */
-function createPhraseIdFactory(
-  document: BookDocument,
-  sourceHash: string,
-): (index: number) => string {
-  const usedIds = new Set(document.phrases.map((phrase) => phrase.id));
-  document.detachedClips.forEach(({ clip }) => usedIds.add(clip.phraseId));
-  return (index) => {
-    let id = `p${sourceHash}-${index}`;
-    for (let suffix = 1; usedIds.has(id); suffix += 1) id = `p${sourceHash}-${index}-${suffix}`;
-    return id;
-  };
+function getUnusedIdPrefix(document: BookDocument, sourceHash: string): string {
+  const isUsed = (prefix: string): boolean =>
+    document.phrases.some((phrase) => phrase.id.startsWith(prefix)) ||
+    document.detachedClips.some(({ clip }) => clip.phraseId.startsWith(prefix));
+  let prefix = `p${sourceHash}-`;
+  for (let revision = 1; isUsed(prefix); revision += 1) prefix = `p${sourceHash}r${revision}-`;
+  return prefix;
+}
+
+/** True when the stored phrases were split from the current text and options. */
+export function hasCurrentPhrases(document: BookDocument): boolean {
+  return getPhraseSourceHash(document) === document.phraseSourceHash;
 }
 
 /**
@@ -40,6 +41,6 @@ export function syncPhrases(document: BookDocument): BookDocument {
   const phraseSourceHash = getPhraseSourceHash(document);
   if (phraseSourceHash === document.phraseSourceHash) return document;
 
-  const phrases = splitPhrases(document, createPhraseIdFactory(document, phraseSourceHash));
+  const phrases = splitPhrases(document, getUnusedIdPrefix(document, phraseSourceHash));
   return { ...document, ...matchClips(document, phrases), phraseSourceHash };
 }
