@@ -22,9 +22,9 @@ function getHeightForWidth(mediaItem: MediaItem, widthVw: number): string {
   return `${((widthVw * mediaItem.height) / mediaItem.width).toFixed(1)}vw`;
 }
 
-/** The pixel size lets the page reserve the item's box before the file has loaded. */
+/** Reserves the item's box before its file has loaded. For a video, WebKit needs `aspect-ratio`. */
 export function renderMediaAttributes({ width, height }: MediaItem, url: string): string {
-  return `class="${MEDIA_CONTENT_CLASS}" src="${escapeXml(url)}" width="${width}" height="${height}"`;
+  return `class="${MEDIA_CONTENT_CLASS}" src="${escapeXml(url)}" width="${width}" height="${height}" style="aspect-ratio: ${width} / ${height}"`;
 }
 
 export function renderPicture(picture: MediaItem, url: string, label: string): string {

@@ -5,24 +5,29 @@ import { escapeXml } from './escapeXml';
 import { renderRubyText } from './rubyMarkup';
 
 const SPACE_RUN = /[ \t]{2,}/g;
+const FULL_WIDTH_SPACES = /\u3000+/g;
 
 /** A phrase collapses white space, so its fill ends at a line's last word. Typed gaps are exempt. */
 function preserveSpaceRuns(markup: string): string {
   return markup.replace(SPACE_RUN, '<span class="space-run">$&</span>');
 }
 
+/** Under `word-break: keep-all`, WebKit misses the break opportunity at a full-width space. */
+function addBreakOpportunities(markup: string): string {
+  return markup.replace(FULL_WIDTH_SPACES, '$&<wbr/>');
+}
+
+function wrapSpokenContent({ index }: Phrase, markup: string): string {
+  return `<span id="${getPhraseElementId(index)}" class="${PHRASE_CLASS}">${preserveSpaceRuns(markup)}</span>`;
+}
+
 /** Leading and trailing whitespace stays outside the span, so the highlight covers only words. */
 export function renderPhrase(phrase: Phrase, fieldSpans: RubySpan[]): string {
   const { text, start } = phrase;
   const content = text.trim();
-  const indentLength = text.length - text.trimStart().length;
-  const contentMarkup = renderRubyText(content, start + indentLength, fieldSpans);
-  const id = getPhraseElementId(phrase.index);
-  return (
-    escapeXml(text.slice(0, indentLength)) +
-    (phrase.isSpoken
-      ? `<span id="${id}" class="${PHRASE_CLASS}">${preserveSpaceRuns(contentMarkup)}</span>`
-      : contentMarkup) +
-    escapeXml(text.slice(indentLength + content.length))
-  );
+  const indent = text.slice(0, text.length - text.trimStart().length);
+  const trailingSpace = text.slice(indent.length + content.length);
+  const rubyMarkup = renderRubyText(content, start + indent.length, fieldSpans);
+  const contentMarkup = phrase.isSpoken ? wrapSpokenContent(phrase, rubyMarkup) : rubyMarkup;
+  return escapeXml(indent) + addBreakOpportunities(contentMarkup + escapeXml(trailingSpace));
 }

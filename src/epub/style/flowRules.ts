@@ -48,5 +48,5 @@ export function renderFlowRules({ language, isVertical, hasRuby }: TextLayout): 
 }
 .${MEDIA_CLASS} + .empty-line { margin-${blockStart}: -0.6em; }
 .${MEDIA_CONTENT_CLASS} { display: block; ${inlineSize}: 100%; ${blockSize}: auto; border-radius: 0.6em; }
-video { background-color: #000000; }`;
+video { writing-mode: horizontal-tb; background-color: #000000; }`;
 }

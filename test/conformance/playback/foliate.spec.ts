@@ -24,16 +24,13 @@ for (const [bookName, book] of Object.entries(BOOK_MATRIX)) {
 
 test('the in-book player stops when foliate-js starts the overlay', async ({ page }) => {
   const reader = await openInFoliate(page, await buildTestEpub(LONG_BOOK));
-  const framePromise = page.waitForEvent('frameattached');
-  await reader.showTextPage();
-  const frame = await framePromise;
-  await getButton(frame, 'Play').press('Enter');
-  await waitUntilPlaying(frame);
+  await getButton(reader.frame, 'Play').press('Enter');
+  await waitUntilPlaying(reader.frame);
 
   await reader.startOverlay();
   await expect.poll(reader.getHighlightedIds).not.toEqual([]);
 
-  expect(await getPlayingElements(frame)).toEqual([]);
+  expect(await getPlayingElements(reader.frame)).toEqual([]);
 });
 
 test('injected fault: foliate-js skips a phrase whose par is missing', async ({ page }) => {

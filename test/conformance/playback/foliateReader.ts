@@ -5,12 +5,15 @@ import type { Page } from '@playwright/test';
 
 interface FoliateView extends HTMLElement {
   book: { media: { activeClass: string } };
+  mediaOverlay: { setRate(rate: number): void };
   open(file: File): Promise<void>;
   goTo(spineIndex: number): Promise<void>;
   startMediaOverlay(): Promise<void>;
 }
 
 const TEXT_PAGE_SPINE_INDEX = 1;
+/** foliate-js checks the time every 250 ms, and skips a short clip when the machine stalls. */
+const PLAYBACK_RATE = 0.5;
 
 /** Runs in the page. Returns an array that receives the id of each phrase as it gets a fill. */
 function recordHighlightedIds(view: FoliateView) {
@@ -27,7 +30,7 @@ function recordHighlightedIds(view: FoliateView) {
   return highlightedIds;
 }
 
-/** Opens the book at its cover. */
+/** Opens the book at its text page. */
 export async function openInFoliate(page: Page, epubBytes: Uint8Array) {
   await page.goto(pathToFileURL(join(__dirname, 'foliate.html')).href);
   const locator = page.locator('foliate-view');
@@ -35,13 +38,19 @@ export async function openInFoliate(page: Page, epubBytes: Uint8Array) {
   await locator.evaluate(async (view: FoliateView, base64) => {
     const response = await fetch(`data:application/epub+zip;base64,${base64}`);
     await view.open(new File([await response.blob()], 'book.epub'));
-    await view.goTo(0);
   }, Buffer.from(epubBytes).toString('base64'));
+  const [frame] = await Promise.all([
+    page.waitForEvent('frameattached'),
+    locator.evaluate((view: FoliateView, index) => view.goTo(index), TEXT_PAGE_SPINE_INDEX),
+  ]);
+  await frame.evaluate(() => document.fonts.ready.then(() => new Promise(requestAnimationFrame)));
 
-  return {
-    showTextPage: () =>
-      locator.evaluate((view: FoliateView, index) => view.goTo(index), TEXT_PAGE_SPINE_INDEX),
-    startOverlay: () => locator.evaluate((view: FoliateView) => view.startMediaOverlay()),
-    getHighlightedIds: () => highlightedIds.jsonValue(),
-  };
+  function startOverlay() {
+    return locator.evaluate((view: FoliateView, rate) => {
+      view.mediaOverlay.setRate(rate);
+      return view.startMediaOverlay();
+    }, PLAYBACK_RATE);
+  }
+
+  return { frame, startOverlay, getHighlightedIds: () => highlightedIds.jsonValue() };
 }

@@ -11,11 +11,16 @@ export function getLineToneHz(text: string) {
   return getClipToneHz(Number(text.replace('Line ', '')) - 1);
 }
 
-/** Returns each clip tone in `samples` with the time at which it starts. */
-export function findTones(samples: Float32Array) {
-  const windowTonesHz = Array.from({ length: getPcmDurationMs(samples) / WINDOW_MS }, (_, index) =>
+/** Returns the clip tone, or 0, in each 5 ms window. */
+export function getWindowTonesHz(samples: Float32Array) {
+  return Array.from({ length: getPcmDurationMs(samples) / WINDOW_MS }, (_, index) =>
     detectClipToneHz(slicePcm(samples, index * WINDOW_MS, (index + 1) * WINDOW_MS)),
   );
+}
+
+/** Returns each clip tone in `samples` with the time at which it starts. */
+function findTones(samples: Float32Array) {
+  const windowTonesHz = getWindowTonesHz(samples);
   const tones: { toneHz: number; startMs: number }[] = [];
   windowTonesHz.slice(0, -MIN_WINDOW_COUNT).forEach((toneHz, index) => {
     const isSteady = new Set(windowTonesHz.slice(index, index + MIN_WINDOW_COUNT)).size === 1;

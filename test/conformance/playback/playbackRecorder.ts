@@ -51,7 +51,9 @@ async function recordPlayback(audio: HTMLAudioElement, options: typeof RECORDER_
   async function finishRecording() {
     const endSeconds = context.currentTime + options.tailSeconds;
     while (context.currentTime < endSeconds) await new Promise(requestAnimationFrame);
-    const sampleList = samples.subarray(0, endSeconds * options.sampleRate).join();
+    // Playwright transfers one string much faster than an array of this length.
+    const recordedSamples = samples.subarray(0, endSeconds * options.sampleRate);
+    const sampleList = Array.from(recordedSamples, (sample) => sample.toFixed(2)).join();
     return { sampleList, highlights };
   }
   return { context, highlights, finishRecording };

@@ -1,4 +1,4 @@
-import { expect, test as baseTest } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { HREFS } from '@/epub/package/packagePaths';
 import { HIGHLIGHT_CLASS, OVERLAY_ACTIVE_CLASS } from '@/page/markupNames';
@@ -12,14 +12,10 @@ import {
 } from '../../support/epub/testBooks';
 import { extractPage } from '../support/bookFiles';
 import { THEMES } from '../support/readerStyles';
-import type { BrowserEngine } from './BrowserEngine';
-import { createChromiumEngine } from './chromiumEngine';
+import { ENGINE_NAMES, test } from './engineTest';
 import { measureHighlight } from './measureHighlight';
-import { withWebKitEngine } from './webKitEngine';
 
 const MIN_CONTRAST_RATIO = 7;
-const FIRST_WEBDRIVER_PORT = 5310;
-const ENGINE_NAMES = ['Chromium', 'WebKit'] as const;
 
 const BOOKS: Record<string, TestBook> = {
   English: ENGLISH_BOOK,
@@ -31,21 +27,6 @@ const BOOKS: Record<string, TestBook> = {
   'spaced-out kana': SPACED_KANA_BOOK,
   vertical: VERTICAL_BOOK,
 };
-
-const test = baseTest.extend<
-  object,
-  { engines: Record<(typeof ENGINE_NAMES)[number], BrowserEngine> }
->({
-  engines: [
-    async ({ browser }, provide, { parallelIndex }) => {
-      const Chromium = await createChromiumEngine(await browser.newPage());
-      await withWebKitEngine(FIRST_WEBDRIVER_PORT + parallelIndex, (WebKit) =>
-        provide({ Chromium, WebKit }),
-      );
-    },
-    { scope: 'worker' },
-  ],
-});
 
 for (const engineName of ENGINE_NAMES) {
   test.describe(engineName, () => {

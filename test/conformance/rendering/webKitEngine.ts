@@ -16,6 +16,7 @@ async function sendCommand(method: string, url: string, parameters?: object) {
 function createEngine(sessionUrl: string): BrowserEngine {
   return {
     loadPage: (url) => sendCommand('POST', `${sessionUrl}/url`, { url }),
+    switchToChildFrame: () => sendCommand('POST', `${sessionUrl}/frame`, { id: 0 }),
     evaluateExpression: (expression) =>
       sendCommand('POST', `${sessionUrl}/execute/sync`, {
         script: `return ${expression}`,
