@@ -35,11 +35,23 @@ function filterValidOffsets(line: Line, offsets: number[], rubySpans: TextRange[
   return isPhraseSpoken ? validOffsets : validOffsets.slice(0, -1);
 }
 
+/** Returns the `items` whose offset is in `line`. `items` are in ascending offset order. */
+function selectLineItems<Item>(
+  line: Line,
+  items: Item[],
+  getOffset: (item: Item) => number,
+): Item[] {
+  const countBefore = (offset: number): number =>
+    findPartitionPoint(items.length, (index) => {
+      const item = items[index];
+      return item !== undefined && getOffset(item) < offset;
+    });
+  return items.slice(countBefore(line.start), countBefore(line.end));
+}
+
 /** Returns the `boundaries` in `line`, each moved past any trailing characters typed after it. */
 export function resolveLineBoundaries(line: Line, boundaries: ManualBoundary[]): ManualBoundary[] {
-  const countBefore = (offset: number): number =>
-    findPartitionPoint(boundaries.length, (index) => (boundaries[index]?.offset ?? 0) < offset);
-  const lineBoundaries = boundaries.slice(countBefore(line.start), countBefore(line.end));
+  const lineBoundaries = selectLineItems(line, boundaries, (boundary) => boundary.offset);
   if (lineBoundaries.length === 0) return [];
   const resolveBoundary = createBoundaryResolver(line.text);
   return lineBoundaries.map(({ offset, kind }) => ({
@@ -64,9 +76,10 @@ function applyManualBoundaries(
 /** Returns the phrase ranges of each non-blank line of bodyRaw. They cover the line exactly. */
 export function splitBody(document: BookDocument): TextRange[][] {
   const scanDelimiters = createDelimiterScanner(document.book);
-  const rubySpans = getFieldSpans(document, 'bodyRaw');
+  const bodySpans = getFieldSpans(document, 'bodyRaw');
 
   return findNonBlankLines(document.book.bodyRaw).map((line) => {
+    const rubySpans = selectLineItems(line, bodySpans, (span) => span.start);
     let offsets = filterValidOffsets(line, scanDelimiters(line.text), rubySpans);
     const boundaries = resolveLineBoundaries(line, document.manualBoundaries);
     if (boundaries.length > 0) {
