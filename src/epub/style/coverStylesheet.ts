@@ -6,7 +6,7 @@ import { getCoverColors } from '@/epub/coverColors';
 import { type FontUrls, renderFontFaces } from './stylesheet';
 import { getTextLayout, type TextLayout } from './textLayout';
 import { ID_SPECIFICITY } from './themeOverrides';
-import { renderTypographyRules, VERTICAL_WRITING_DECLARATIONS } from './typographyRules';
+import { renderTypographyRules, renderWritingMode } from './typographyRules';
 
 const MIN_TITLE_SIZE_EM = 0.75;
 const MAX_TITLE_SIZE_EM = 2.8;
@@ -30,7 +30,7 @@ const HILLS = `radial-gradient(78% 20% at 14% 104%, rgba(0, 0, 0, 0.22) 99.4%, t
 
 const VERTICAL_TITLE_RULES = `
 .cover-text {
-  ${VERTICAL_WRITING_DECLARATIONS}
+  ${renderWritingMode('vertical-rl')}
   width: auto;
   height: 58vh;
 }
@@ -64,7 +64,7 @@ export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<
   return `${renderFontFaces(fontUrls)}${renderTypographyRules(layout)}
 body { margin: 0; }
 .cover {
-  writing-mode: horizontal-tb;
+  ${renderWritingMode('horizontal-tb')}
   display: flex;
   flex-direction: column;
   align-items: center;

@@ -18,9 +18,11 @@ const LANGUAGE_DECLARATIONS: Record<BookLanguage, string> = {
   line-break: strict;`,
 };
 
-export const VERTICAL_WRITING_DECLARATIONS = `-epub-writing-mode: vertical-rl;
-  -webkit-writing-mode: vertical-rl;
-  writing-mode: vertical-rl;`;
+export function renderWritingMode(mode: 'horizontal-tb' | 'vertical-rl'): string {
+  return `-epub-writing-mode: ${mode};
+  -webkit-writing-mode: ${mode};
+  writing-mode: ${mode};`;
+}
 
 /** Sets no colours, since those belong to the reader's theme. */
 export function renderTypographyRules(layout: TextLayout): string {
