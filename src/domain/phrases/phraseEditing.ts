@@ -12,8 +12,8 @@ import { type BoundaryResolver, createBoundaryResolver } from './trailingCharact
 const WORD_END = /[\p{Script=Latin}0-9０-９]['’.,．，-]?$/u;
 const WORD_START = /^-?[\p{Script=Latin}0-9０-９]/u;
 const OPENING_END = /(?:[\p{Ps}\p{Pi}]|\s["'’])$/u;
-/** Small kana and length or iteration marks belong to the sound before them. */
-const DEPENDENT_START = /^[ぁぃぅぇぉゃゅょゎァィゥェォャュョヮー々ゝゞヽヾ〳〴〵]/;
+/** Small kana, ん, and length or iteration marks belong to the sound before them. */
+const DEPENDENT_START = /^[ぁぃぅぇぉゃゅょゎんァィゥェォャュョヮンー々ゝゞヽヾ〳〴〵]/;
 /** Code units that the patterns above examine on each side of an offset. */
 const CONTEXT_LENGTH = 2;
 

@@ -28,11 +28,6 @@ function getUnusedIdPrefix(document: BookDocument, sourceHash: string): string {
   return prefix;
 }
 
-/** True when the stored phrases were split from the current text and options. */
-export function hasCurrentPhrases(document: BookDocument): boolean {
-  return getPhraseSourceHash(document) === document.phraseSourceHash;
-}
-
 /**
  * Splits the current text and matches the clips to the new phrases.
  * Returns `document` itself when its phrases were split from the current text and options.

@@ -41,6 +41,7 @@ describe('split offsets', () => {
     ['leave a letter on each side', '「やまへ。」', ['「や', '「やま']],
     ['lie between English words', 'I don\'t say "no"', ['I ', "I don't ", "I don't say "]],
     ['keep a small kana with its syllable', 'きょう', ['きょ']],
+    ['keep ん with its syllable', 'さんが', ['さん']],
     ['keep a surrogate pair whole', '𠮟る', ['𠮟']],
   ])('%s', (_title, bodyRaw, expectedPrefixes) => {
     expect(getSplitPrefixes(createDocument(bodyRaw))).toEqual(expectedPrefixes);
