@@ -8,16 +8,20 @@ const HORIZONTAL_AXES = {
   blockStart: 'top',
   blockEnd: 'bottom',
   blockSize: 'height',
+  inlineSize: 'width',
 };
 const VERTICAL_AXES = {
   blockStart: 'right',
   blockEnd: 'left',
   blockSize: 'width',
+  inlineSize: 'height',
 };
 
-/** Figures are horizontal in every book, because WebKit gives a vertical, unloaded video no width. */
+/** Lays out the blocks of the text page. */
 export function renderFlowRules({ language, isVertical, hasRuby }: TextLayout): string {
-  const { blockStart, blockEnd, blockSize } = isVertical ? VERTICAL_AXES : HORIZONTAL_AXES;
+  const { blockStart, blockEnd, blockSize, inlineSize } = isVertical
+    ? VERTICAL_AXES
+    : HORIZONTAL_AXES;
   const rootRule = isVertical ? `\nhtml {\n  ${renderWritingMode('vertical-rl')}\n}` : '';
   return `${rootRule}
 .story h1, .story h2, .story p {
@@ -35,8 +39,7 @@ export function renderFlowRules({ language, isVertical, hasRuby }: TextLayout): 
 #${PLAYER_IDS.root} { margin-${blockEnd}: 0.6em; }
 #${PLAYER_IDS.audio} { max-width: 100%; }
 .${MEDIA_CLASS} {
-  ${renderWritingMode('horizontal-tb')}
-  max-width: ${isVertical ? '64vw' : '100%'};
+  max-${inlineSize}: 100%;
   margin: auto;
   margin-${blockStart}: 0.6em;
   margin-${blockEnd}: 0.6em;
@@ -44,6 +47,6 @@ export function renderFlowRules({ language, isVertical, hasRuby }: TextLayout): 
   break-inside: avoid;
 }
 .${MEDIA_CLASS} + .empty-line { margin-${blockStart}: -0.6em; }
-.${MEDIA_CONTENT_CLASS} { display: block; width: 100%; height: auto; border-radius: 0.6em; }
+.${MEDIA_CONTENT_CLASS} { display: block; ${inlineSize}: 100%; ${blockSize}: auto; border-radius: 0.6em; }
 video { background-color: #000000; }`;
 }

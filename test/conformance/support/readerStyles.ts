@@ -33,7 +33,10 @@ export function applyReaderStyle(xhtml: string, style: ReaderStyle, isVertical: 
     const url = pathToFileURL(`${directory}/ReadiumCSS-${position}.css`);
     return style.hasReadiumCss ? `<link rel="stylesheet" href="${url}"/>` : '';
   }
+  // Readium's vertical sheet makes the body one page wide, which clips every later column.
+  const bodyStyle = isVertical ? 'width: auto' : '';
   return xhtml
+    .replace('<body>', `<body style="${bodyStyle}">`)
     .replace('<html ', `<html style="${style.rootStyle}" `)
     .replace('<head>', `<head>${renderLink('before')}`)
     .replace('</head>', `${renderLink('after')}</head>`);
