@@ -34,7 +34,7 @@ export async function computeCrc32(bytes: Uint8Array, previousCrc32 = 0): Promis
 
 /**
  * Continues `previousCrc32` over `bytes`. Checksums dominate a build, and without a JIT two lookups
- * a word are about three times as fast as the library's one a byte. It handles the unaligned ends.
+ * a word are more than twice as fast as the library's one a byte. It handles the unaligned ends.
  */
 export function updateCrc32(bytes: Uint8Array, previousCrc32 = 0): number {
   const wordsStart = -bytes.byteOffset & (WORD_BYTE_LENGTH - 1);

@@ -8,7 +8,7 @@ import { accessClipFile } from './clipFiles';
 import { countPackets, type TimedClip } from './clipTimings';
 
 /** An EPUB must be smaller than this: file offsets are signed 32-bit integers on Android. */
-export const MAX_EPUB_BYTE_LENGTH = 2 ** 31;
+const MAX_EPUB_BYTE_LENGTH = 2 ** 31;
 
 /** AAC limits a packet to 6,144 bits per channel. */
 const MAX_PACKET_BYTES_PER_CHANNEL = 768;
