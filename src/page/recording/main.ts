@@ -3,6 +3,7 @@ import { parsePhraseIndex, PHRASE_CLASS } from '@/page/markupNames';
 
 import { createCommandRunner } from './createCommandRunner';
 import { COMMAND_FUNCTION_NAME, VIDEO_TILE_CLASS, type PageMessage } from './protocol';
+import { replaceMissingPictures } from './replaceMissingPictures';
 
 declare const ReactNativeWebView: { postMessage(data: string): void };
 
@@ -30,6 +31,7 @@ function handleKeyDown(event: KeyboardEvent): void {
   postPageMessage({ type: 'key', code: event.code, isRepeat: event.repeat });
 }
 
+replaceMissingPictures();
 Object.assign(window, { [COMMAND_FUNCTION_NAME]: createCommandRunner() });
 document.addEventListener('click', handleClick);
 document.addEventListener('keydown', handleKeyDown);

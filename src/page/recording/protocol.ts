@@ -21,6 +21,8 @@ export const CURSOR_CLASS = 'has-cursor';
 export const DARK_CLASS = 'is-dark';
 export const LOCKED_CLASS = 'is-locked';
 export const VIDEO_TILE_CLASS = 'video-tile';
+export const MISSING_PICTURE_CLASS = 'missing-picture';
+export const MISSING_PICTURE_TEMPLATE_ID = 'missing-picture-template';
 
 /** A flag is both a class name and the id of the hidden element that describes it. */
 export const UNRECORDED_FLAG = 'is-unrecorded';

@@ -3,6 +3,7 @@ import {
   CURSOR_CLASS,
   DARK_CLASS,
   LOCKED_CLASS,
+  MISSING_PICTURE_CLASS,
   SILENT_FLAG,
   UNRECORDED_FLAG,
   VIDEO_TILE_CLASS,
@@ -33,21 +34,32 @@ body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none
 .${UNRECORDED_FLAG}:not(.${HIGHLIGHT_CLASS}) { color: var(--unrecorded); text-decoration-style: dotted; }
 .${SILENT_FLAG}:not(.${HIGHLIGHT_CLASS}) { color: var(--silent); text-decoration-style: wavy; }
 .${PHRASE_CLASS}.${CURSOR_CLASS} { color: inherit; background-color: var(--cursor); }
-.${VIDEO_TILE_CLASS} {
-  display: inline-flex;
+.${VIDEO_TILE_CLASS}, .${MISSING_PICTURE_CLASS} {
+  box-sizing: border-box;
+  display: flex;
   flex-direction: column;
   align-items: center;
   justify-content: center;
   gap: 8px;
-  width: min(320px, 78vw);
-  height: 180px;
+  width: 280px;
+  height: 160px;
+  max-width: 100%;
+  margin: auto;
+  padding: 16px;
+  font: inherit;
+  font-size: 14px;
+  line-height: 1.5;
+  letter-spacing: 0;
+  word-spacing: 0;
+  word-break: normal;
+  text-align: center;
+  writing-mode: horizontal-tb;
+}
+.${MISSING_PICTURE_CLASS} { border: 1.5px dashed; color: var(--unrecorded); }
+.${VIDEO_TILE_CLASS} {
   border: 0;
   background: linear-gradient(${dark.selectedRow}, ${dark.card});
   color: ${dark.text};
-  font: inherit;
-  font-size: 14px;
-  line-height: 1.2;
-  writing-mode: horizontal-tb;
   cursor: pointer;
 }
 .${VIDEO_TILE_CLASS} circle { fill: ${dark.accent}; }

@@ -37,7 +37,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.field,
-    backgroundColor: colors.selectedRow,
+    backgroundColor: colors.recessed,
   },
   text: { textAlign: 'center' },
 }));

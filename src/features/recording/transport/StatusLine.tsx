@@ -115,6 +115,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
+    marginBottom: SPACING.xxs,
     paddingHorizontal: SPACING.xxl,
   },
   status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

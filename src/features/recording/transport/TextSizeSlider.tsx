@@ -43,7 +43,7 @@ export function TextSizeSlider(): ReactElement {
         step={1}
         tapToSeek
         minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.fieldOutline}
+        maximumTrackTintColor={colors.border}
         thumbTintColor={colors.accent}
         onValueChange={setRecordTextSize}
         onSlidingComplete={saveTextSize}
