@@ -1,0 +1,64 @@
+import { holdOperation, setFaults } from '../browser/previewPage';
+import { BUILT_TITLE, RECORDED_TITLE, STALE_TITLE, VERTICAL_TITLE } from './sampleTitles';
+import type { ScreenState } from './screenState';
+
+async function buildBook(app) {
+  await app.openBook(RECORDED_TITLE);
+  await app.pressButton('build.build');
+  return app.getButton('build.readingApps.heading');
+}
+
+async function playPreview(app, title) {
+  await app.openBook(title);
+  await app.pressButton('build.preview');
+  const previewPage = app.page.getByTitle(app.t('build.previewPage')).contentFrame();
+  await previewPage.getByRole('button').first().click();
+  return previewPage.locator('.is-current');
+}
+
+export const BUILD_STATES: ScreenState[] = [
+  {
+    name: 'build-running',
+    async enterState(app) {
+      await app.openBook(RECORDED_TITLE);
+      await holdOperation(app.page, 'readFile', 6);
+      await app.pressButton('build.build');
+      return app.getText('build.building');
+    },
+  },
+  {
+    name: 'build-failed',
+    async enterState(app) {
+      await app.openBook(RECORDED_TITLE);
+      await setFaults(app.page, { isDiskFull: true });
+      await app.pressButton('build.build');
+      return app.getButton('common.retry');
+    },
+  },
+  { name: 'build-finished', isMainState: true, enterState: buildBook },
+  {
+    name: 'build-reading-apps',
+    async enterState(app) {
+      await (await buildBook(app)).click();
+      return app.getText('build.readingApps.send.title');
+    },
+  },
+  {
+    name: 'share-incomplete',
+    async enterState(app) {
+      await app.openBook(STALE_TITLE);
+      await app.pressButton('build.share');
+      return app.getButton('build.backToBook');
+    },
+  },
+  {
+    name: 'preview',
+    isMainState: true,
+    async enterState(app) {
+      const highlightedPhrase = await playPreview(app, BUILT_TITLE);
+      await app.page.getByRole('radio', { name: app.t('build.pageTheme.sepia') }).click();
+      return highlightedPhrase;
+    },
+  },
+  { name: 'preview-vertical', enterState: (app) => playPreview(app, VERTICAL_TITLE) },
+];
