@@ -13,8 +13,7 @@ export function getMediaLabel(mediaItem: MediaItem, neutralLabel: string): strin
   return isBlankText(mediaItem.description) ? neutralLabel : mediaItem.description.trim();
 }
 
-/** Returns the CSS width at which `mediaItem` is `heightVh` high. */
-export function getWidthForHeight(mediaItem: MediaItem, heightVh: number): string {
+function getWidthForHeight(mediaItem: MediaItem, heightVh: number): string {
   return `${((heightVh * mediaItem.width) / mediaItem.height).toFixed(1)}vh`;
 }
 

@@ -4,25 +4,18 @@ import { getFieldSpans } from '@/domain/ruby/fieldSpans';
 import { isBlankText } from '@/domain/text/characters';
 import { getBookLabels } from '@/epub/bookLabels';
 import { escapeXml } from '@/epub/markup/escapeXml';
-import { getMediaLabel, getWidthForHeight, renderPicture } from '@/epub/markup/mediaMarkup';
+import { getMediaLabel, renderPicture } from '@/epub/markup/mediaMarkup';
 import { renderRubyText } from '@/epub/markup/rubyMarkup';
 
 import { getMediaHref, HREFS } from './packagePaths';
 import { renderXhtmlDocument } from './xmlDocuments';
 
-/** The picture shrinks as the title and author get longer, so the cover stays on one page. */
-const MAX_PICTURE_HEIGHT_VH = 56;
-const PICTURE_SHRINK_VH_PER_CHARACTER = 0.1;
-const MIN_PICTURE_HEIGHT_VH = 14;
-
 function renderCoverPicture(document: BookDocument): string {
   const { book } = document;
   const picture = getCoverItem(document);
   if (!picture) return '';
-  const shrinkVh = (book.title.length + book.author.length) * PICTURE_SHRINK_VH_PER_CHARACTER;
-  const heightVh = Math.max(MAX_PICTURE_HEIGHT_VH - shrinkVh, MIN_PICTURE_HEIGHT_VH);
   const label = getMediaLabel(picture, getBookLabels(book).coverPicture);
-  return `<div class="cover-picture" style="width: ${getWidthForHeight(picture, heightVh)}">${renderPicture(picture, getMediaHref(picture), label)}</div>`;
+  return renderPicture(picture, getMediaHref(picture), label);
 }
 
 /** Every book starts with this page, because foliate-js never highlights the first spine item. */

@@ -53,7 +53,10 @@ function getTitleSizeEm(title: string, layout: TextLayout, hasPicture: boolean):
   return clampNumber(sizeEm, MIN_TITLE_SIZE_EM, MAX_TITLE_SIZE_EM).toFixed(2);
 }
 
-/** The page is horizontal in every book. A vertical book without a picture gets a vertical title. */
+/**
+ * The page is horizontal in every book; a vertical book without a picture gets a vertical title.
+ * The height is a percentage, because a reading system's page can be much less than 100vh.
+ */
 export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<FontUrls>): string {
   const { book } = document;
   const layout = getTextLayout(document);
@@ -62,7 +65,7 @@ export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<
   const sceneryLayers = hasPicture ? [HILLS] : [...STARS.map(renderStar), MOON, HILLS];
   const titleSizeEm = getTitleSizeEm(book.title, layout, hasPicture);
   return `${renderFontFaces(fontUrls)}${renderTypographyRules(layout)}
-body { margin: 0; }
+html, body { height: 100%; margin: 0; }
 .cover {
   ${renderWritingMode('horizontal-tb')}
   display: flex;
@@ -72,8 +75,11 @@ body { margin: 0; }
   box-sizing: border-box;
   width: min(92vw, 72vh);
   max-width: 100%;
-  min-height: 92vh;
-  margin: 3vh auto 0;
+  height: 96%;
+  min-height: 70vh;
+  position: relative;
+  top: 2%;
+  margin: 0 auto;
   padding: 1.4em;
   border-radius: 1.2em;
   background-color: ${colors.gradientEnd};
@@ -86,11 +92,14 @@ body { margin: 0; }
     linear-gradient(${colors.gradientStart}, ${colors.gradientEnd}) !important;
   -webkit-text-fill-color: ${colors.text};
 }
-.cover-picture { max-width: 100%; margin-bottom: 1.2em; }
 .cover img {
-  display: block;
-  width: 100%;
+  width: auto;
+  max-width: 100%;
   height: auto;
+  min-height: 0;
+  max-height: 60vh;
+  margin-bottom: 1.2em;
+  object-fit: contain;
   border-radius: 0.6em;
   background-color: ${colors.text};
   box-shadow: 0 0 0 0.22em ${colors.text}, 0 0.6em 1.4em rgba(0, 0, 0, 0.4);

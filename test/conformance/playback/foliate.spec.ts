@@ -4,7 +4,12 @@ import { HREFS } from '@/epub/package/packagePaths';
 
 import { buildTestEpub } from '../../support/epub/buildTestEpub';
 import type { Fault } from '../../support/epub/injectFault';
-import { ENGLISH_BOOK, getExpectedPhraseIds, type TestBook } from '../../support/epub/testBooks';
+import {
+  COVER,
+  ENGLISH_BOOK,
+  getExpectedPhraseIds,
+  type TestBook,
+} from '../../support/epub/testBooks';
 import { BOOK_MATRIX } from '../support/bookMatrix';
 import { openInFoliate } from './foliateReader';
 import { getButton, getPlayingElements, LONG_BOOK, waitUntilPlaying } from './playerPage';
@@ -21,6 +26,14 @@ for (const [bookName, book] of Object.entries(BOOK_MATRIX)) {
     expect(await playToLastPhrase(page, book)).toEqual(getExpectedPhraseIds(book));
   });
 }
+
+test('foliate-js shows the cover on one page', async ({ page }) => {
+  const epubBytes = await buildTestEpub({ ...ENGLISH_BOOK, media: [COVER] });
+
+  const { frame } = await openInFoliate(page, epubBytes, 0);
+
+  expect(await frame.locator('section').evaluate((cover) => cover.getClientRects().length)).toBe(1);
+});
 
 test('the in-book player stops when foliate-js starts the overlay', async ({ page }) => {
   const reader = await openInFoliate(page, await buildTestEpub(LONG_BOOK));

@@ -30,8 +30,11 @@ function recordHighlightedIds(view: FoliateView) {
   return highlightedIds;
 }
 
-/** Opens the book at its text page. */
-export async function openInFoliate(page: Page, epubBytes: Uint8Array) {
+export async function openInFoliate(
+  page: Page,
+  epubBytes: Uint8Array,
+  spineIndex = TEXT_PAGE_SPINE_INDEX,
+) {
   await page.goto(pathToFileURL(join(__dirname, 'foliate.html')).href);
   const locator = page.locator('foliate-view');
   const highlightedIds = await locator.evaluateHandle(recordHighlightedIds);
@@ -41,7 +44,7 @@ export async function openInFoliate(page: Page, epubBytes: Uint8Array) {
   }, Buffer.from(epubBytes).toString('base64'));
   const [frame] = await Promise.all([
     page.waitForEvent('frameattached'),
-    locator.evaluate((view: FoliateView, index) => view.goTo(index), TEXT_PAGE_SPINE_INDEX),
+    locator.evaluate((view: FoliateView, index) => view.goTo(index), spineIndex),
   ]);
   await frame.evaluate(() => document.fonts.ready.then(() => new Promise(requestAnimationFrame)));
 
