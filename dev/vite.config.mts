@@ -63,6 +63,8 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     // A service worker controls only the URLs under its own directory.
     assetsDir: '',
+    // The minifier rewrites light-dark() so that it ignores a color-scheme set outside the CSS.
+    cssMinify: false,
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
     rolldownOptions: {

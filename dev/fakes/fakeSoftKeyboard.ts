@@ -6,12 +6,17 @@ export interface FakeSoftKeyboard extends SoftKeyboard {
 
 export function createFakeSoftKeyboard(): FakeSoftKeyboard {
   const listeners = new Set<(height: number) => void>();
+  let currentHeight = 0;
 
   return {
     addHeightListener(listener) {
       listeners.add(listener);
+      listener(currentHeight);
       return () => listeners.delete(listener);
     },
-    setHeight: (height) => listeners.forEach((listener) => listener(height)),
+    setHeight(height) {
+      currentHeight = height;
+      listeners.forEach((listener) => listener(height));
+    },
   };
 }

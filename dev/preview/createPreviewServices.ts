@@ -59,7 +59,10 @@ export function createPreviewServices(
     recorder: createBrowserRecorder(fileSystem, host),
     shareSheet: createBrowserShareSheet(fileSystem, gate),
     softKeyboard: {
-      addHeightListener: (listener) => keyboardHeightStore.subscribe((height) => listener(height)),
+      addHeightListener(listener) {
+        listener(keyboardHeightStore.getState());
+        return keyboardHeightStore.subscribe((height) => listener(height));
+      },
     },
     splashScreen: { hideSplash: async () => document.getElementById('splash')?.remove() },
     useFontScale() {
