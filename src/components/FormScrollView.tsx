@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useRef,
   type ReactElement,
   type ReactNode,
@@ -62,6 +63,10 @@ export function FormScrollView({
     },
     [scrollToTarget, setParentTarget],
   );
+
+  useEffect(() => {
+    if (isFixed) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isFixed]);
 
   const sizeStyle = isFixed ? styles.fixed : styles.growing;
   return (

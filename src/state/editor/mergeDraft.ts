@@ -37,6 +37,7 @@ export function hasValidTitle({ book }: BookDocument): boolean {
 export function replaceInvalidFields(draft: BookDocument, fallback: BookDocument): BookDocument {
   const titleSource = hasValidTitle(draft) ? draft : fallback;
   const authorSource = getFieldError('author', draft.book.author) === null ? draft : fallback;
+  if (titleSource === draft && authorSource === draft) return draft;
   const book = { ...draft.book, title: titleSource.book.title, author: authorSource.book.author };
   return replaceFieldSpans({ ...draft, book }, 'title', getFieldSpans(titleSource, 'title'));
 }

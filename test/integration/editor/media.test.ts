@@ -153,7 +153,7 @@ describe('an item', () => {
     const app = await openBookWithPictures(1);
 
     await pressButton('Picture 1');
-    await toggleCheckbox('Choose its own line');
+    await toggleCheckbox('Use a different line');
     await enterText('Line', '4');
     await pressButton('Done');
 

@@ -64,6 +64,19 @@ test('Record leaves only Library beneath Recording', async () => {
   expect(await findHeading('Library')).toBeVisible();
 });
 
+test('Record returns to the phrase that was current before editing', async () => {
+  await openBodyEdit({ bodyRaw: '雨です。雪です。' });
+  await pressButton('Record');
+  await pressButton('雪です。');
+  await pressButton('Edit text');
+  await enterText('Body', '朝です。雨です。雪です。');
+
+  await pressButton('Record');
+  await findButton('朝です。');
+
+  expect(await screen.findByRole('button', { selected: true })).toHaveAccessibleName('雪です。');
+});
+
 test('a double tap on Back returns to Recording and no further', async () => {
   const app = await openBodyEditFromRecording();
   await enterText('Body', '雨です。');

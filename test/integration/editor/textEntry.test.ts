@@ -117,6 +117,15 @@ describe('typing', () => {
     expect(await findButton('Check phrases, 3 phrases')).toBeVisible();
   });
 
+  test('keeps the body field mounted when the window widens to two panes', async () => {
+    const app = await openBodyEdit();
+    const body = screen.getByLabelText('Body');
+
+    await app.resizeWindow({ width: 1180, height: 820 });
+
+    expect(body).toBeOnTheScreen();
+  });
+
   test('hides the options while the keyboard is up', async () => {
     const app = await openBodyEdit();
     const checkbox = screen.getByRole('checkbox', { name: 'Also spaces' });

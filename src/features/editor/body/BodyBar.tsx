@@ -21,7 +21,7 @@ interface BodyBarProps {
 export function BodyBar({ onBack, onOpenDetails, onRecord }: BodyBarProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact, isShort, isTyping } = useBodyLayout();
+  const { isNarrow, isCompact, isShort, isTyping } = useBodyLayout();
   const { finishEditing } = useEditorStore().getState();
   const title = useEditor((state) => state.draft.book.title);
 
@@ -41,7 +41,12 @@ export function BodyBar({ onBack, onOpenDetails, onRecord }: BodyBarProps): Reac
         isIconOnly={isCompact}
         onPress={() => void saveAndOpenDetails()}
       />
-      <BarButton label={t('editor.body.record')} variant="primary" icon={Mic} onPress={onRecord} />
+      <BarButton
+        label={t('editor.body.record')}
+        variant="primary"
+        icon={isNarrow ? undefined : Mic}
+        onPress={onRecord}
+      />
     </AppBar>
   );
 }

@@ -12,7 +12,8 @@ import { SPACING } from '@/theme/metrics';
 import { TextSuggestion } from './TextSuggestion';
 import { useBodyLayout } from './useBodyLayout';
 
-const MIN_BODY_HEIGHT = 174;
+/** Five whole lines at the default text size. */
+const MIN_BODY_HEIGHT = 166;
 
 interface TextPaneProps {
   bodyRef: RefObject<TextInput | null>;
@@ -21,7 +22,7 @@ interface TextPaneProps {
 
 export function TextPane({ bodyRef, onEditSpan }: TextPaneProps): ReactElement {
   const { t } = useTranslation();
-  const { sideMargin, isTyping, isMinimal } = useBodyLayout();
+  const { sideMargin, hasTwoPanes, isTyping, isMinimal, hasRoomForBanner } = useBodyLayout();
   const isBodyActive = useEditor((state) => state.activeField === 'bodyRaw');
   return (
     <View style={[styles.pane, { paddingRight: sideMargin }]}>
@@ -51,8 +52,14 @@ export function TextPane({ bodyRef, onEditSpan }: TextPaneProps): ReactElement {
           multiline
           frameStyle={[styles.body, !isTyping && styles.idleBody]}
         />
-        {!isMinimal && <RubyChips fields={['heading', 'bodyRaw']} onEditSpan={onEditSpan} />}
-        <TextSuggestion isHidden={isMinimal} />
+        {!isMinimal && (
+          <RubyChips
+            fields={['heading', 'bodyRaw']}
+            onEditSpan={onEditSpan}
+            style={!hasTwoPanes && { marginRight: -sideMargin }}
+          />
+        )}
+        <TextSuggestion isHidden={!hasRoomForBanner} />
       </View>
     </View>
   );

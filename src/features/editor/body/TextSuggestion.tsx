@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { Banner, type BannerProps } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { shouldSuggestPeriods } from '@/domain/phrases/splitOptions';
+import { MISSING_CHARACTER_MARK } from '@/domain/tidy/aozoraCharacters';
 import { detectTidyIssues, tidyText, type MissingCharacter } from '@/domain/tidy/tidyText';
 import { useEditor, useEditorStore } from '@/features/editor/EditorContext';
 import { useSplitChange } from '@/features/editor/phrases/useSplitChange';
@@ -44,7 +45,7 @@ export function TextSuggestion({ isHidden }: { isHidden: boolean }): ReactElemen
         onDismiss: () => setIsTidyDismissed(true),
       };
     }
-    if (missingCharacters.length > 0) {
+    if (missingCharacters.length > 0 && book.bodyRaw.includes(MISSING_CHARACTER_MARK)) {
       return {
         tone: 'warning',
         message: t('editor.missing.banner', { count: missingCharacters.length }),

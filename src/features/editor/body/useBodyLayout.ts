@@ -5,21 +5,27 @@ import { useEditor } from '@/features/editor/EditorContext';
 import { useWindowLayout, type WindowLayout } from '@/responsive/useWindowLayout';
 import { useFontScale } from '@/state/AppContext';
 
-/** Height above the keyboard, at the default text size, that fits more than the focused field. */
+/** Window heights above the keyboard, at the default text size. */
 const MIN_FULL_LAYOUT_HEIGHT = 400;
+const MIN_BANNER_LAYOUT_HEIGHT = 300;
 
 interface BodyLayout extends WindowLayout {
   /** The keyboard is up for the heading or the body. */
   isTyping: boolean;
-  /** So little height remains that everything except the focused field gives way. */
+  /** So little height remains that the heading and the ruby chips give way to the body. */
   isMinimal: boolean;
+  hasRoomForBanner: boolean;
 }
 
 export function useBodyLayout(): BodyLayout {
   const windowLayout = useWindowLayout();
   const keyboardHeight = useKeyboardHeight();
-  const visibleHeight = useWindowDimensions().height - keyboardHeight;
+  const visibleHeight = (useWindowDimensions().height - keyboardHeight) / useFontScale();
   const isTyping = useEditor((state) => state.isFieldFocused) && keyboardHeight > 0;
-  const isMinimal = visibleHeight < MIN_FULL_LAYOUT_HEIGHT * useFontScale() && isTyping;
-  return { ...windowLayout, isTyping, isMinimal };
+  return {
+    ...windowLayout,
+    isTyping,
+    isMinimal: isTyping && visibleHeight < MIN_FULL_LAYOUT_HEIGHT,
+    hasRoomForBanner: !isTyping || visibleHeight >= MIN_BANNER_LAYOUT_HEIGHT,
+  };
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ export function MediaSection(): ReactElement {
   const { applyEdit } = useEditorStore().getState();
   const document = useEditor((state) => state.settledDraft);
   const isImporting = useEditor((state) => state.importProgress !== null);
-  const items = useMemo(() => getInlineMediaItems(document), [document]);
+  const items = getInlineMediaItems(document);
   const sheet = useModalSubject<MediaItem>();
   const removal = useMediaRemoval();
 

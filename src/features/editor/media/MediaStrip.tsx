@@ -43,7 +43,9 @@ export function MediaStrip({
   const [slotWidth, setSlotWidth] = useState(SIZE.touchTarget + TILE_GAP);
   const size = slotWidth - TILE_GAP;
 
-  useEffect(() => drag.set(null), [drag, items]);
+  const itemIds = items.map(({ id }) => id);
+  const orderKey = itemIds.join();
+  useEffect(() => drag.set(null), [drag, orderKey]);
 
   function fitSlots({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // The width is 0 while the options are hidden.
@@ -57,7 +59,7 @@ export function MediaStrip({
         <MediaTile
           key={item.id}
           item={item}
-          itemIds={items.map(({ id }) => id)}
+          itemIds={itemIds}
           size={size}
           slotWidth={slotWidth}
           drag={drag}

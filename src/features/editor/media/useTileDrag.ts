@@ -47,16 +47,20 @@ export function useTileDrag({ itemId, itemIds, slotWidth, drag, onMove }: TileDr
   const index = itemIds.indexOf(itemId);
   const otherIds = itemIds.filter((id) => id !== itemId);
 
+  function getPosition(translationX: number): number {
+    'worklet';
+    return clamp(index + translationX / slotWidth, 0, otherIds.length);
+  }
+
   const gesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
-      const position = clamp(index + translationX / slotWidth, 0, otherIds.length);
-      drag.set({ itemId, position, otherIds });
+      drag.set({ itemId, position: getPosition(translationX), otherIds });
     },
-    onDeactivate: ({ canceled }) => {
+    onDeactivate: ({ translationX, canceled }) => {
       'worklet';
-      const targetIndex = Math.round(drag.get()?.position ?? index);
+      const targetIndex = Math.round(getPosition(translationX));
       if (canceled || targetIndex === index) drag.set(null);
       else scheduleOnRN(onMove, targetIndex);
     },

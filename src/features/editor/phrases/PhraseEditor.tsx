@@ -19,6 +19,7 @@ import {
 } from '@/domain/phrases/phraseEditing';
 import { isBodyPhrase } from '@/domain/phrases/splitPhrases';
 import { useEditorStore } from '@/features/editor/EditorContext';
+import { useWindowLayout } from '@/responsive/useWindowLayout';
 import type { DraftChange } from '@/state/editor/editorState';
 import { SPACING } from '@/theme/metrics';
 
@@ -41,6 +42,8 @@ export function PhraseEditor({
 }: PhraseEditorProps): ReactElement {
   const { t } = useTranslation();
   const { applyEdit } = useEditorStore().getState();
+  const { isNarrow } = useWindowLayout();
+  const isJoinable = canJoinWithNext(document, phrase);
   const offsets = useMemo(() => getSplitOffsets(document, phrase), [document, phrase]);
   const [offsetIndex, setOffsetIndex] = useState(Math.floor(offsets.length / 2));
   const splitOffset = offsets[offsetIndex];
@@ -89,7 +92,7 @@ export function PhraseEditor({
             <Button
               label={t('editor.phrases.split')}
               variant="secondary"
-              icon={Scissors}
+              icon={isNarrow ? undefined : Scissors}
               isDisabled={splitOffset === undefined}
               onPress={splitPhrase}
               style={styles.action}
@@ -97,13 +100,13 @@ export function PhraseEditor({
             <Button
               label={t('editor.phrases.join')}
               variant="secondary"
-              icon={Link}
-              isDisabled={!canJoinWithNext(document, phrase)}
+              icon={isNarrow ? undefined : Link}
+              isDisabled={!isJoinable}
               onPress={() => editPhrase((draft) => joinWithNext(draft, phrase))}
               style={styles.action}
             />
           </View>
-          {!canJoinWithNext(document, phrase) && <Note text={t('editor.phrases.lineEndNote')} />}
+          {!isJoinable && <Note text={t('editor.phrases.lineEndNote')} />}
           {document.clips.length > 0 && <Note text={t('editor.phrases.clipNote')} />}
         </>
       ) : (

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import type { ModalProps } from '@/components/ModalLayer';
@@ -16,7 +17,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { PhraseEditor } from './PhraseEditor';
 
-const LIST_HEIGHT_RATIO = 0.6;
+const LIST_HEIGHT_RATIO = 0.7;
 
 /** Check phrases: every spoken phrase, with Split and Join on the selected one. */
 export function PhraseSheet(modalProps: ModalProps): ReactElement {
@@ -40,14 +41,23 @@ export function PhraseSheet(modalProps: ModalProps): ReactElement {
 function PhraseList({ document }: { document: BookDocument }): ReactElement {
   const { t } = useTranslation();
   const height = useWindowDimensions().height * LIST_HEIGHT_RATIO;
+  const listRef = useRef<FlashListRef<Phrase>>(null);
+  const isMotionReduced = useReducedMotion();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const clipsByPhraseId = getClipsByPhraseId(document);
+
+  useEffect(() => {
+    if (selectedIndex === null) return;
+    const animated = !isMotionReduced;
+    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated });
+  }, [selectedIndex, isMotionReduced]);
 
   function renderPhrase(phrase: Phrase, index: number): ReactElement {
     const rowProps = { phraseNumber: index + 1, clip: clipsByPhraseId.get(phrase.id) };
     if (index === selectedIndex) {
       return (
         <PhraseEditor
+          key={phrase.id}
           document={document}
           phrase={phrase}
           onEdited={() => setSelectedIndex(null)}
@@ -72,6 +82,7 @@ function PhraseList({ document }: { document: BookDocument }): ReactElement {
   return (
     <View style={[styles.list, { height }]}>
       <FlashList
+        ref={listRef}
         data={getSpokenPhrases(document)}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -19,32 +19,39 @@ const CHIP_HEIGHT = 36;
 interface RubyChipsProps {
   fields: TextFieldName[];
   onEditSpan(span: RubySpan): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One chip for each ruby span of `fields`. The row scrolls to the spans at the caret. */
-export function RubyChips({ fields, onEditSpan }: RubyChipsProps): ReactElement | null {
+export function RubyChips({ fields, onEditSpan, style }: RubyChipsProps): ReactElement | null {
   const styles = useStyles();
   const editor = useEditorStore();
   const document = useEditor((state) => state.settledDraft);
   const listRef = useRef<FlashListRef<RubySpan>>(null);
   const spans = fields.flatMap((field) => getFieldSpans(document, field));
 
-  useEffect(
-    () =>
-      editor.subscribe((state, previousState) => {
-        const isSettled = state.draft.book === state.settledDraft.book;
-        const hasCaretMoved = state.isFieldFocused && state.selections !== previousState.selections;
-        if (!isSettled || !hasCaretMoved) return;
-        const { field, start } = state.getSelection();
-        const index = spans.findLastIndex((span) => span.field === field && span.start <= start);
-        void listRef.current?.scrollToIndex({ index: Math.max(0, index) });
-      }),
-    [editor, spans],
-  );
+  useEffect(() => {
+    let caretIndex = -1;
+    const scrollToCaret = async (): Promise<void> =>
+      listRef.current?.scrollToIndex({ index: caretIndex });
+    return editor.subscribe(({ draft, settledDraft, selections, activeField }) => {
+      const selection = selections[activeField];
+      // The offsets of `spans` are outdated while the author types.
+      if (!selection || draft.book !== settledDraft.book) return;
+      const index = spans.findLastIndex(
+        (span, spanIndex) =>
+          spanIndex === 0 || (span.field === activeField && span.start <= selection.start),
+      );
+      if (index === caretIndex) return;
+      caretIndex = index;
+      // A long jump ends at an estimated offset; the second call uses the measured widths.
+      void scrollToCaret().then(scrollToCaret);
+    });
+  }, [editor, spans]);
 
   if (spans.length === 0) return null;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <FlashList
         ref={listRef}
         horizontal

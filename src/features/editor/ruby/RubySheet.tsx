@@ -68,8 +68,8 @@ function RubyForm({ request, ...modalProps }: ModalProps & { request: RubyReques
       confirmLabel={t('editor.ruby.save')}
       onConfirm={saveRuby}
       onCancel={modalProps.onClose}
-      // On Android, autoFocus inside a modal raises no keyboard.
-      onShown={() => inputRef.current?.focus()}
+      // On Android, autoFocus inside a modal raises no keyboard. Editing keeps Delete in view.
+      onShown={span ? undefined : () => inputRef.current?.focus()}
       {...modalProps}
     >
       <RubyPreview baseText={baseText} reading={reading} />
