@@ -1,16 +1,24 @@
+import { createRequire } from 'node:module';
+
 import { type MemberExpression, type Node, parse } from 'acorn';
 import { simple as walkNodes } from 'acorn-walk';
 import { analyze } from 'eslint-scope';
 
-import { MISSING_GLOBALS, MISSING_PROPERTIES } from '../eslint/hermesRules';
+/** The lint rules are an untyped CommonJS module. */
+interface HermesRules {
+  MISSING_GLOBALS: string[];
+  MISSING_PROPERTIES: { object?: string; property: string }[];
+}
 
-export interface MissingApiUse {
+interface MissingApiUse {
   api: string;
   /** Zero-based. */
   lineIndex: number;
   columnIndex: number;
 }
 
+const { MISSING_GLOBALS, MISSING_PROPERTIES }: HermesRules =
+  createRequire(__filename)('../eslint/hermesRules');
 const GLOBAL_OBJECT_NAMES = ['global', 'globalThis', 'self', 'window'];
 
 /** Finds references to APIs that Hermes lacks. A local variable of the same name is not one. */
