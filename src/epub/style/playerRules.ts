@@ -1,7 +1,9 @@
 import { PLAYER_IDS, PLAYING_CLASS } from '@/page/markupNames';
 
 import { HIGHLIGHT_COLORS } from './highlightRules';
+import type { TextLayout } from './textLayout';
 import { renderPersistentFill } from './themeOverrides';
+import { renderWritingMode } from './typographyRules';
 
 const PRESSED_FILL_COLOR = '#d6c2fb';
 const CONTROLS = `#${PLAYER_IDS.controls}`;
@@ -9,7 +11,7 @@ const PLAY_BUTTON = `#${PLAYER_IDS.playButton}`;
 const PRESSED_BUTTON = `${CONTROLS} [aria-pressed="true"]`;
 
 // Play and Pause share one grid cell, so the button keeps its size and its neighbours stay put.
-export const PLAYER_RULES = `
+const BASE_RULES = `
 [hidden] { display: none !important; }
 .fallback { font-size: 0.8em; }
 ${CONTROLS} { display: flex; flex-wrap: wrap; gap: 8px; break-inside: avoid; }
@@ -63,8 +65,18 @@ ${PLAY_BUTTON} svg, ${PRESSED_BUTTON} svg { fill: ${HIGHLIGHT_COLORS.text}; stro
 }`;
 
 /** Puts each icon above its label where a row of three horizontal buttons would not fit. */
-export const NARROW_PLAYER_RULES = `
+const HORIZONTAL_RULES = `
 @media (max-width: 24em) {
   ${CONTROLS} button { flex: 1; padding: 0.5em 0.3em; border-radius: 1.1em; }
   .button-face { flex-direction: column; gap: 0.2em; }
 }`;
+
+/** WebKit keeps a button horizontal, so its content does not inherit the page's writing mode. */
+const VERTICAL_RULES = `
+.button-face {
+  ${renderWritingMode('vertical-rl')}
+}`;
+
+export function renderPlayerRules({ isVertical }: TextLayout): string {
+  return BASE_RULES + (isVertical ? VERTICAL_RULES : HORIZONTAL_RULES);
+}

@@ -2,7 +2,7 @@ import type { BookDocument } from '@/domain/book';
 
 import { renderFlowRules } from './flowRules';
 import { renderHighlightRules } from './highlightRules';
-import { NARROW_PLAYER_RULES, PLAYER_RULES } from './playerRules';
+import { renderPlayerRules } from './playerRules';
 import { getTextLayout } from './textLayout';
 import { renderTypographyRules } from './typographyRules';
 
@@ -28,7 +28,6 @@ export function renderStylesheet(document: BookDocument, fontUrls: Partial<FontU
     renderTypographyRules(layout),
     renderFlowRules(layout),
     renderHighlightRules(layout),
-    PLAYER_RULES,
-    layout.isVertical ? '' : NARROW_PLAYER_RULES,
+    renderPlayerRules(layout),
   ].join('');
 }

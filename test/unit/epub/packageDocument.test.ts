@@ -115,7 +115,8 @@ test('turns the pages of a vertical book from right to left', () => {
 test('sets vertical writing in its plain and prefixed forms', () => {
   const { stylesheet } = renderPackage(VERTICAL_BOOK);
 
-  expect(stylesheet.match(/\S+(?=: vertical-rl)/g)).toEqual([
+  const rootRule = stylesheet.match(/^html \{[^}]*/m)?.[0];
+  expect(rootRule?.match(/\S+(?=: vertical-rl)/g)).toEqual([
     '-epub-writing-mode',
     '-webkit-writing-mode',
     'writing-mode',
