@@ -6,6 +6,7 @@ import {
   useRef,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -13,7 +14,7 @@ import { SPACING } from '@/theme/metrics';
 
 const TARGET_MARGIN = SPACING.lg;
 
-type SetScrollTarget = (target: View | null) => void;
+type SetScrollTarget = (target: RefObject<View | null> | null) => void;
 
 const ScrollTargetContext = createContext<SetScrollTarget | null>(null);
 
@@ -41,13 +42,14 @@ export function FormScrollView({
 }: FormScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const targetRef = useRef<View>(null);
+  const targetRef = useRef<RefObject<View | null>>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
   const setParentTarget = useContext(ScrollTargetContext);
 
   const scrollToTarget = useCallback(() => {
-    if (contentRef.current === null) return;
-    targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    const target = targetRef.current?.current;
+    if (!target || !contentRef.current) return;
+    target.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + TARGET_MARGIN - viewport.height;
       const offset = Math.min(Math.max(viewport.offset, minOffset), top);

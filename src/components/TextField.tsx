@@ -45,7 +45,7 @@ export function TextField({
         isInvalid={Boolean(error)}
         accessibilityHint={error ?? undefined}
         onFocus={() => {
-          setScrollTarget(fieldRef.current);
+          setScrollTarget(fieldRef);
           onFocus?.();
         }}
         onBlur={() => {

@@ -17,7 +17,7 @@ export function ImportProgress(): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
-    setScrollTarget(viewRef.current);
+    setScrollTarget(viewRef);
     return () => setScrollTarget(null);
   }, [setScrollTarget]);
 

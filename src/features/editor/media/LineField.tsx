@@ -84,7 +84,7 @@ export function LineField({ label, lineIndex, onChange }: LineFieldProps): React
             returnKeyType="done"
             selectTextOnFocus
             onChangeText={typeLineIndex}
-            onFocus={() => setScrollTarget(fieldRef.current)}
+            onFocus={() => setScrollTarget(fieldRef)}
             onBlur={endTyping}
             style={[styles.input, { width: SIZE.touchTarget * Math.max(1, fontScale) }]}
           />
