@@ -24,7 +24,7 @@ import {
   pressButton,
   readStoredBook,
   toggleCheckbox,
-} from './editor/editorDriver';
+} from '../support/app/editorDriver';
 
 const FOUR_PHRASES = ['Weather', 'Monday', 'It rains.', 'It stops.'];
 

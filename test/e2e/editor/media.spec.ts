@@ -5,7 +5,7 @@ import { createAppDriver } from '../../support/browser/appDriver';
 import { openApp } from '../../support/browser/previewPage';
 import { test } from '../../support/browser/previewTest';
 import { createGeotaggedPortraitJpeg, PORTRAIT_SIZE } from '../../support/media/images';
-import { pickFile, writeNewBook } from './editorActions';
+import { pickFile, writeNewBook } from '../../support/browser/editorActions';
 
 async function openBookWithMedia(page: Page, files: Uint8Array[]) {
   await openApp(page, { library: 'empty' });

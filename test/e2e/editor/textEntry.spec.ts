@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { createAppDriver } from '../../support/browser/appDriver';
 import { openApp } from '../../support/browser/previewPage';
 import { test } from '../../support/browser/previewTest';
-import { startNewBook, writeNewBook } from './editorActions';
+import { startNewBook, writeNewBook } from '../../support/browser/editorActions';
 
 async function openEmptyLibrary(page: Page) {
   await openApp(page, { library: 'empty', hasSoftKeyboard: true });

@@ -10,7 +10,7 @@ import {
 import { saveBuiltBook } from '../../support/books/builtBooks';
 import { saveRecordedBook } from '../../support/books/savedBooks';
 import { getOverlayClips, readEpub } from '../../support/epub/readEpub';
-import { enterText, findButton, findHeading, pressButton } from '../editor/editorDriver';
+import { enterText, findButton, findHeading, pressButton } from '../../support/app/editorDriver';
 
 async function editBuiltBook(bodyRaw) {
   const app = await openRecording(FOUR_PHRASE_BOOK, saveBuiltBook);

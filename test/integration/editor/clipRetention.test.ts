@@ -10,7 +10,7 @@ import {
   openBodyEdit,
   pressButton,
   toggleCheckbox,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 const REPEATED_BODY = 'はい。雨です。はい。';
 const SPACED_BODY = 'あめが ふる。ゆきも ふる。';

@@ -10,7 +10,7 @@ import {
   openBodyEdit,
   pressButton,
   toggleCheckbox,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 const THREE_LINES = 'First line\nSecond line\nThird line';
 

@@ -7,7 +7,7 @@ import {
   leaveEditor,
   openBodyEdit,
   pressButton,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 async function openBodyEditFromRecording() {
   const app = await openBodyEdit();

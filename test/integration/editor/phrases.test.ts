@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { findButton, findHeading, leaveEditor, openBodyEdit, pressButton } from './editorDriver';
+import {
+  findButton,
+  findHeading,
+  leaveEditor,
+  openBodyEdit,
+  pressButton,
+} from '../../support/app/editorDriver';
 
 async function selectPhrase(bodyRaw: string, rowName: RegExp) {
   const app = await openBodyEdit({ bodyRaw });

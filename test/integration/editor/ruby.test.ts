@@ -11,7 +11,7 @@ import {
   pressButton,
   selectText,
   toggleCheckbox,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 const BODY = '山村の道。\n山村の川。';
 

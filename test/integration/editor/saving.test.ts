@@ -10,7 +10,7 @@ import {
   openBodyEdit,
   pressButton,
   readStoredBook,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 const FAILURE_MESSAGE = 'Not saved. Free some space.';
 

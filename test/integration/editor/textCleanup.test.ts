@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, leaveEditor, openBodyEdit, pressButton } from './editorDriver';
+import { enterText, leaveEditor, openBodyEdit, pressButton } from '../../support/app/editorDriver';
 
 const AOZORA_BODY = '［＃２字下げ］小さな狐《きつね》がいました。';
 

@@ -7,7 +7,7 @@ import {
   openBodyEdit,
   pressButton,
   selectText,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 /** toHaveDisplayValue collapses whitespace, which is what these tests examine. */
 function getFieldText(label: string) {

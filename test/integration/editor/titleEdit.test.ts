@@ -10,7 +10,7 @@ import {
   pressButton,
   readStoredBook,
   startNewBook,
-} from './editorDriver';
+} from '../../support/app/editorDriver';
 
 const EMPTY_LIBRARY_MESSAGE = 'No books yet – tap + to start';
 

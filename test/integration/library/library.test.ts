@@ -11,7 +11,7 @@ import {
 import { renderApp } from '../../support/app/renderApp';
 import { saveDraftBook, saveRecordedBook } from '../../support/books/savedBooks';
 import { createMemoryFileSystem } from '../../support/memoryFileSystem';
-import { findButton, findHeading, pressButton } from '../editor/editorDriver';
+import { findButton, findHeading, pressButton } from '../../support/app/editorDriver';
 
 async function requestDeletion() {
   const app = await renderWithBook(FOUR_PHRASE_BOOK, saveRecordedBook);

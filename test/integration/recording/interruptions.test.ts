@@ -9,7 +9,7 @@ import {
   startRecording,
 } from '../../support/app/recordingDriver';
 import { saveRecordedBook } from '../../support/books/savedBooks';
-import { pressButton } from '../editor/editorDriver';
+import { pressButton } from '../../support/app/editorDriver';
 
 async function recordUntilThirdPhrase() {
   const app = await openRecording();

@@ -6,7 +6,7 @@ import {
   openRecording,
 } from '../../support/app/recordingDriver';
 import { saveRecordedBook } from '../../support/books/savedBooks';
-import { findButton, findHeading, pressButton } from '../editor/editorDriver';
+import { findButton, findHeading, pressButton } from '../../support/app/editorDriver';
 
 async function answerMicrophoneRequest(result) {
   const app = await openRecording(FOUR_PHRASE_BOOK, saveRecordedBook, {

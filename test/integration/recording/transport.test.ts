@@ -13,7 +13,7 @@ import {
 } from '../../support/app/recordingDriver';
 import { renderApp } from '../../support/app/renderApp';
 import { saveRecordedBook } from '../../support/books/savedBooks';
-import { findButton, pressButton, readStoredBook } from '../editor/editorDriver';
+import { findButton, pressButton, readStoredBook } from '../../support/app/editorDriver';
 
 async function recordTwoPhrases() {
   const app = await openRecording();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findCurrentPhrase, startRecording } from '../../support/app/recordingDriver';
 import { getVideoBytes } from '../../support/books/pickedFiles';
-import { findButton, findHeading, openBodyEdit, pressButton } from '../editor/editorDriver';
+import { findButton, findHeading, openBodyEdit, pressButton } from '../../support/app/editorDriver';
 
 async function openRecordingWithVideo() {
   const app = await openBodyEdit();

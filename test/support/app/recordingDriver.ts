@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { findButton, pressButton } from '../../integration/editor/editorDriver';
+import { findButton, pressButton } from './editorDriver';
 import { saveDraftBook } from '../books/savedBooks';
 import { createMemoryFileSystem } from '../memoryFileSystem';
 import { renderApp } from './renderApp';

@@ -21,7 +21,7 @@ export const BUILD_STATES: ScreenState[] = [
     name: 'build-running',
     async enterState(app) {
       await app.openBook(RECORDED_TITLE);
-      await holdOperation(app.page, 'readFile', 6);
+      await holdOperation(app.page, 'writeFile', 7);
       await app.pressButton('build.build');
       return app.getText('build.building');
     },

@@ -1,5 +1,5 @@
 import { setFaults } from '../browser/previewPage';
-import { BUILT_TITLE, DRAFT_TITLE, MISSING_FILE_ERROR } from './sampleTitles';
+import { BUILT_TITLE, DRAFT_TITLE, MISSING_FILE_ERROR, NO_BODY_TITLE } from './sampleTitles';
 import type { ScreenState } from './screenState';
 
 async function revealDeleteButton(app) {
@@ -9,8 +9,9 @@ async function revealDeleteButton(app) {
 }
 
 async function scrollToUnreadableBook(app) {
-  await app.page.getByRole('progressbar').first().hover();
+  await app.getBookRow(NO_BODY_TITLE).hover();
   await app.page.mouse.wheel(0, 5000);
+  await app.getText('library.unreadable.damaged').scrollIntoViewIfNeeded();
   return app.getText('library.unreadable.damaged');
 }
 

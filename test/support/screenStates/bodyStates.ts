@@ -1,7 +1,12 @@
-import { setFaults } from '../../support/browser/previewPage';
-import { DRAFT_TITLE, STALE_TITLE, VERTICAL_TITLE } from '../../support/screenStates/sampleTitles';
-import type { ScreenState } from '../../support/screenStates/screenState';
-import { getField, openBodyEdit, selectFirstCharacter, writeNewBook } from './editorActions';
+import { setFaults } from '../browser/previewPage';
+import { DRAFT_TITLE, STALE_TITLE, VERTICAL_TITLE } from './sampleTitles';
+import type { ScreenState } from './screenState';
+import {
+  getField,
+  openBodyEdit,
+  selectFirstCharacter,
+  writeNewBook,
+} from '../browser/editorActions';
 
 const AOZORA_TEXT = '　狐《きつね》は草を※［＃「てへん＋劣」、12-3］って、森《もり》へ帰りました。';
 

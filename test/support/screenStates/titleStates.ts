@@ -1,11 +1,7 @@
-import { setFaults } from '../../support/browser/previewPage';
-import {
-  LONG_TITLE,
-  MISSING_FILE_ERROR,
-  VERTICAL_TITLE,
-} from '../../support/screenStates/sampleTitles';
-import type { ScreenState } from '../../support/screenStates/screenState';
-import { getField, openTitleEdit, startNewBook } from './editorActions';
+import { setFaults } from '../browser/previewPage';
+import { LONG_TITLE, MISSING_FILE_ERROR, VERTICAL_TITLE } from './sampleTitles';
+import type { ScreenState } from './screenState';
+import { getField, openTitleEdit, startNewBook } from '../browser/editorActions';
 
 export const TITLE_STATES: ScreenState[] = [
   { name: 'title-new', parameters: { hasSoftKeyboard: true }, enterState: startNewBook },

@@ -1,14 +1,14 @@
-import { holdOperation } from '../../support/browser/previewPage';
-import { createImage } from '../../support/media/images';
-import { createVideo } from '../../support/media/videos';
+import { holdOperation } from '../browser/previewPage';
+import { createImage } from '../media/images';
+import { createVideo } from '../media/videos';
 import {
   DRAFT_TITLE,
   MISSING_FILE_ERROR,
   MISSING_PICTURE_TITLE,
   RECORDED_TITLE,
-} from '../../support/screenStates/sampleTitles';
-import type { ScreenState } from '../../support/screenStates/screenState';
-import { getField, openBodyEdit, pickFile } from './editorActions';
+} from './sampleTitles';
+import type { ScreenState } from './screenState';
+import { getField, openBodyEdit, pickFile } from '../browser/editorActions';
 
 export const MEDIA_STATES: ScreenState[] = [
   {

@@ -1,4 +1,4 @@
-import type { AppDriver } from '../../support/browser/appDriver';
+import type { AppDriver } from './appDriver';
 
 export function getField({ page, t }: AppDriver, key: string) {
   return page.getByRole('textbox', { name: t(key), exact: true });

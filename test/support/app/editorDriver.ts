@@ -2,10 +2,10 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { Book } from '@/domain/book';
 
-import { renderApp } from '../../support/app/renderApp';
-import { saveDraftBook } from '../../support/books/savedBooks';
-import { openDocument, startLibrary } from '../../support/books/testLibrary';
-import { createMemoryFileSystem, type MemoryFileSystem } from '../../support/memoryFileSystem';
+import { renderApp } from './renderApp';
+import { saveDraftBook } from '../books/savedBooks';
+import { openDocument, startLibrary } from '../books/testLibrary';
+import { createMemoryFileSystem, type MemoryFileSystem } from '../memoryFileSystem';
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
