@@ -1,4 +1,5 @@
 import type { BookDocument, Clip, Phrase } from '@/domain/book';
+import { getJoinableClips } from '@/domain/recording/clips/joinableClips';
 
 import { isBodyPhrase } from './splitPhrases';
 
@@ -8,7 +9,7 @@ export function getSpokenPhrases(document: BookDocument): Phrase[] {
 }
 
 export function getClipsByPhraseId(document: BookDocument): Map<string, Clip> {
-  return new Map(document.clips.map((clip) => [clip.phraseId, clip]));
+  return new Map(getJoinableClips(document.clips).map((clip) => [clip.phraseId, clip]));
 }
 
 export function getUnrecordedPhrases(document: BookDocument): Phrase[] {
