@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from '../support/browser/chromium';
 
 export default defineConfig({
   outputDir: '../../output/conformance',
@@ -12,7 +13,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 640 },
     launchOptions: {
-      executablePath: which.sync('chromium'),
+      executablePath: findChromium(),
       // Pages load from file URLs, and need modules and Web Audio access to their own files.
       args: ['--allow-file-access-from-files'],
     },

@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
 
 import { expect } from '@playwright/test';
 import which from 'which';
 
 import type { BrowserEngine } from './BrowserEngine';
+
+const DRIVER_HOST = '127.0.0.1';
 
 async function sendCommand(method: string, url: string, parameters?: object) {
   const response = await fetch(url, { method, body: parameters && JSON.stringify(parameters) });
@@ -38,20 +41,30 @@ async function withSession(driverUrl: string, run: (engine: BrowserEngine) => Pr
   }
 }
 
-/** Runs WebKitGTK on a virtual display, through its WebDriver server on `port`. */
-export async function withWebKitEngine(
-  port: number,
-  run: (engine: BrowserEngine) => Promise<void>,
-) {
+/** WebKitWebDriver cannot choose a port itself. */
+async function findFreePort() {
+  const server = createServer().listen(0, DRIVER_HOST);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Runs WebKitGTK on a virtual display, through its WebDriver server. */
+export async function withWebKitEngine(run: (engine: BrowserEngine) => Promise<void>) {
   const driverPath = await which('WebKitWebDriver');
-  const xvfb = spawn(await which('Xvfb'), ['-displayfd', '1']);
+  // Without -noreset, Xvfb refuses connections for a moment whenever its last client disconnects.
+  const xvfb = spawn(await which('Xvfb'), ['-displayfd', '1', '-noreset'], {
+    stdio: ['ignore', 'pipe', 'ignore'],
+  });
   const [displayNumber] = await once(xvfb.stdout, 'data');
+  const port = await findFreePort();
   const driver = spawn(driverPath, [`--port=${port}`], {
     env: { ...process.env, DISPLAY: `:${parseInt(displayNumber)}` },
     stdio: 'ignore',
   });
   try {
-    await withSession(`http://127.0.0.1:${port}`, run);
+    await withSession(`http://${DRIVER_HOST}:${port}`, run);
   } finally {
     driver.kill();
     xvfb.kill();

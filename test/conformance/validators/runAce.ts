@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import which from 'which';
-
+import { findChromium } from '../../support/browser/chromium';
 import { runCommand } from '../../support/epub/runCommand';
 
 interface Report {
@@ -17,7 +16,7 @@ export async function runAce(epubPath: string) {
     'node',
     ['node_modules/@daisy/ace-cli/bin/ace.js', '--outdir', outputDirectory, epubPath],
     {
-      PUPPETEER_EXECUTABLE_PATH: await which('chromium'),
+      PUPPETEER_EXECUTABLE_PATH: findChromium(),
       ACE_TIMEOUT_INITIAL: String(BROWSER_LAUNCH_TIMEOUT_MS),
     },
   );
