@@ -13,8 +13,6 @@ export interface FakePlayer extends Player {
   /** Every file whose playback started, in order. */
   playedPaths: string[];
   getPlayingPath(): string | null;
-  /** Ends the current file now. Otherwise it ends after its durationMs of clock time. */
-  finishPlayback(): void;
 }
 
 interface Playback {
@@ -52,7 +50,6 @@ export function createFakePlayer(options: {
   return {
     calls,
     playedPaths,
-    finishPlayback,
     getPlayingPath: () => playback?.path ?? null,
     playClip({ path, durationMs }, onEnd) {
       callCount += 1;

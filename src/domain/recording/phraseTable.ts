@@ -1,21 +1,45 @@
-import type { BookDocument, Clip } from '@/domain/book';
+import type { BookDocument, Clip, Phrase } from '@/domain/book';
 import { clampNumber } from '@/domain/clampNumber';
+import { createKeyedPhrases, type PhraseContext } from '@/domain/matching/keyedPhrases';
 import { getClipsByPhraseId, getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 
 /** A book's spoken phrases, indexed once per document so that each press takes constant time. */
 export interface PhraseTable {
+  /** Undefined after the book is deleted. */
+  document: BookDocument | undefined;
+  spokenPhrases: readonly Phrase[];
   phraseIds: readonly string[];
   indexByPhraseId: ReadonlyMap<string, number>;
   clipsByPhraseId: ReadonlyMap<string, Clip>;
 }
 
 export function createPhraseTable(document: BookDocument | undefined): PhraseTable {
-  const phraseIds = document ? getSpokenPhrases(document).map((phrase) => phrase.id) : [];
+  const spokenPhrases = document ? getSpokenPhrases(document) : [];
+  const phraseIds = spokenPhrases.map((phrase) => phrase.id);
   return {
+    document,
+    spokenPhrases,
     phraseIds,
     indexByPhraseId: new Map(phraseIds.map((phraseId, index) => [phraseId, index])),
     clipsByPhraseId: document ? getClipsByPhraseId(document) : new Map(),
   };
+}
+
+export function getPhraseContextAt(table: PhraseTable, index: number): PhraseContext | undefined {
+  const phrase = table.spokenPhrases[index];
+  if (!phrase || !table.document) {
+    return undefined;
+  }
+  const nearbyPhrases = table.document.phrases.slice(
+    Math.max(0, phrase.index - 1),
+    phrase.index + 2,
+  );
+  const keyedPhrase = createKeyedPhrases(nearbyPhrases).find((item) => item.phrase === phrase);
+  if (!keyedPhrase) {
+    return undefined;
+  }
+  const { matchKey, previousMatchKey, nextMatchKey, phraseStart } = keyedPhrase;
+  return { matchKey, previousMatchKey, nextMatchKey, phraseStart };
 }
 
 export function getClipAt(table: PhraseTable, index: number): Clip | undefined {

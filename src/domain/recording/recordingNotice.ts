@@ -9,7 +9,6 @@ export type RecordingNotice =
   | { kind: 'captureRecovered'; phraseCount: number }
   /** The capture file lacks the audio of at least one finished phrase. */
   | { kind: 'captureUnreadable' }
-  | { kind: 'formatMismatch' }
   /** Counts silent clips that were kept and those that did not replace an existing clip. */
   | { kind: 'silentClip'; phraseCount: number }
   | { kind: 'finished'; unrecordedCount: number }
@@ -19,4 +18,5 @@ export type RecordingNotice =
   /** The player rejected a clip, which stays in the book. */
   | { kind: 'playbackFailed' }
   | { kind: 'undone'; phraseCount: number }
+  | { kind: 'redone'; phraseCount: number }
   | { kind: 'undoFailed' };

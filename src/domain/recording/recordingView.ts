@@ -21,7 +21,6 @@ export interface RecordingView {
   saveProgress: number;
   /** Null only when the book has no spoken phrase. */
   currentPhraseId: string | null;
-  nextPhraseId: string | null;
   /** Counts spoken phrases from 1. */
   currentPhraseNumber: number;
   phraseCount: number;
@@ -29,8 +28,11 @@ export interface RecordingView {
   recordedCount: number;
   /** Saved clips only. */
   clipsByPhraseId: ReadonlyMap<string, Clip>;
-  /** The phrase that the latest Record press closed, until the capture is saved. */
-  lastCapturedPhraseId: string | null;
+  /** Stored clips that count as unrecorded, because the newest clip has another audio format. */
+  otherFormatCount: number;
+  /** The spoken phrases closed in the running capture, end excluded. Both are 0 outside one. */
+  capturedStartIndex: number;
+  capturedEndIndex: number;
   /** True while the microphone is live or the current phrase plays. */
   isHighlighted: boolean;
   isLastPhrase: boolean;
@@ -39,6 +41,8 @@ export interface RecordingView {
   canPlay: boolean;
   canRestartPhrase: boolean;
   canUndo: boolean;
+  /** True when the next Undo press restores the newer clips. */
+  isUndone: boolean;
   canSelectUnrecorded: boolean;
   /** True while phrase taps, video, Edit, Build and Share are disabled. */
   isCaptureActive: boolean;
@@ -73,12 +77,13 @@ export function getRecordingView(state: RecordingState): RecordingView {
     phase,
     saveProgress: state.saveProgress,
     currentPhraseId: getCurrentPhraseId(state),
-    nextPhraseId: phrases.phraseIds[currentIndex + 1] ?? null,
     currentPhraseNumber: Math.min(currentIndex + 1, phraseCount),
     phraseCount,
     recordedCount: capture?.recordedCount ?? phrases.clipsByPhraseId.size,
     clipsByPhraseId: phrases.clipsByPhraseId,
-    lastCapturedPhraseId: capture?.lastClosedPhraseId ?? null,
+    otherFormatCount: (phrases.document?.clips.length ?? 0) - phrases.clipsByPhraseId.size,
+    capturedStartIndex: capture?.startIndex ?? 0,
+    capturedEndIndex: capture?.endIndex ?? 0,
     isHighlighted: isRecording || phase === 'playing',
     isLastPhrase: isAtLastPhrase(state),
     canRecord: isRecording || (!isCaptureActive && phraseCount > 0 && !isMicrophoneRefused(state)),
@@ -86,6 +91,7 @@ export function getRecordingView(state: RecordingState): RecordingView {
     canPlay: !isRecording && (isCaptureActive || phrases.clipsByPhraseId.size > 0),
     canRestartPhrase: isRecording,
     canUndo: !isCaptureActive && state.canRestoreClips,
+    isUndone: state.undo.isUndone,
     canSelectUnrecorded: !isCaptureActive && otherUnrecordedCount > 0,
     isCaptureActive,
     hasUnsavedCapture: state.hasUnsavedCapture,

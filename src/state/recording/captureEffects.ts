@@ -1,4 +1,4 @@
-import type { SegmentEnding } from '@/domain/recording/clips/segment';
+import type { SegmentLabel } from '@/domain/recording/clips/segment';
 import { yieldToEventLoop } from '@/media/yieldToEventLoop';
 import { createCaptureSession, type CaptureSession } from '@/storage/capture/captureSession';
 import { createThrottledYield } from '@/storage/capture/createThrottledYield';
@@ -12,9 +12,9 @@ import { saveCapture, type SaveOptions } from './saveCapture';
 /** Limits how often the screen renders while a long capture is saved. */
 const PROGRESS_STEP_COUNT = 25;
 
-export interface CaptureEffects {
+interface CaptureEffects {
   startCapture(): Promise<void>;
-  closeSegment(phraseId: string, ending: SegmentEnding): void;
+  closeSegment(label: SegmentLabel): void;
   /** Stops the recorder and saves the clips. */
   finishCapture(): Promise<void>;
   retrySave(): Promise<void>;
@@ -42,7 +42,7 @@ export function createCaptureEffects(context: EffectContext): CaptureEffects {
       dispatchEvent(cause ? { type: 'captureStartFailed', cause } : { type: 'captureStarted' });
     },
 
-    closeSegment: (phraseId, ending) => getSession().closeSegment(phraseId, ending),
+    closeSegment: (label) => getSession().closeSegment(label),
 
     async finishCapture() {
       resetLevels(levelStore);

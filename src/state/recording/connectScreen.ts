@@ -1,36 +1,23 @@
-import type { BookDocument } from '@/domain/book';
+import { syncPhrases } from '@/domain/phrases/syncPhrases';
 import { isBusy } from '@/domain/recording/machine/recordingState';
 import { createPhraseTable } from '@/domain/recording/phraseTable';
 import type { Unsubscribe } from '@/services/system';
 import { listCaptureFiles } from '@/storage/capture/captureFiles';
 
+import { getSyncedDocument } from './getSyncedDocument';
 import type { EffectContext } from './recordingStoreTypes';
 
-/** Returns a function that dispatches `documentChanged` when phrases or clips differ from before. */
-export function createDocumentSync(context: EffectContext): () => void {
-  const { bookId, libraryStore, dispatchEvent } = context;
-  let syncedDocument: BookDocument | undefined = libraryStore.getState().documents[bookId];
-
-  return () => {
-    const document = libraryStore.getState().documents[bookId];
-    const isChanged =
-      document?.phrases !== syncedDocument?.phrases || document?.clips !== syncedDocument?.clips;
-    syncedDocument = document;
-    if (isChanged) {
-      dispatchEvent({ type: 'documentChanged', phrases: createPhraseTable(document) });
-    }
-  };
-}
-
-/** Catches up with the book, the microphone permission and the disk, then follows changes. */
-export function connectScreen(context: EffectContext, syncDocument: () => void): Unsubscribe {
-  const { libraryStore, services, dispatchEvent } = context;
-  const unsubscribeLibrary = libraryStore.subscribe(syncDocument);
+/** Reads the book, the microphone permission and the capture directory, then follows changes. */
+export function connectScreen(context: EffectContext): Unsubscribe {
+  const { bookId, libraryStore, services, dispatchEvent } = context;
+  const unsubscribeLibrary = libraryStore.subscribe(() => reportDocumentChange(context));
   const unsubscribeLifecycle = services.appLifecycle.addStateListener((state) => {
     dispatchEvent({ type: state === 'background' ? 'backgroundEntered' : 'foregroundEntered' });
   });
 
-  syncDocument();
+  reportDocumentChange(context);
+  // A failure loses nothing: every read and write of this store splits the text in the same way.
+  void libraryStore.getState().updateBook(bookId, syncPhrases);
   dispatchEvent({ type: 'foregroundEntered' });
   void findUnsavedCapture(context);
 
@@ -38,6 +25,14 @@ export function connectScreen(context: EffectContext, syncDocument: () => void):
     unsubscribeLibrary();
     unsubscribeLifecycle();
   };
+}
+
+function reportDocumentChange(context: EffectContext): void {
+  const oldDocument = context.getMachineState().phrases.document;
+  const document = getSyncedDocument(context);
+  if (document?.phrases !== oldDocument?.phrases || document?.clips !== oldDocument?.clips) {
+    context.dispatchEvent({ type: 'documentChanged', phrases: createPhraseTable(document) });
+  }
 }
 
 async function findUnsavedCapture(context: EffectContext): Promise<void> {

@@ -23,7 +23,7 @@ export function createEffectRunner(context: EffectContext): (effect: Effect) => 
         await playback.stopPlayback();
         return capture.startCapture();
       case 'closeSegment':
-        return capture.closeSegment(effect.phraseId, effect.ending);
+        return capture.closeSegment(effect.label);
       case 'finishCapture':
         return capture.finishCapture();
       case 'retrySave':

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
 import { applyEvent } from '@/domain/recording/machine/applyEvent';
-import type { RecordingEvent } from '@/domain/recording/machine/events';
+import type { AuthorEvent, RecordingEvent } from '@/domain/recording/machine/events';
 import { createRecordingState } from '@/domain/recording/machine/recordingState';
 import { createPhraseTable } from '@/domain/recording/phraseTable';
 import { getRecordingView } from '@/domain/recording/recordingView';
 import type { Unsubscribe } from '@/services/system';
 
-import { connectScreen, createDocumentSync } from './connectScreen';
+import { connectScreen } from './connectScreen';
 import { createEffectRunner } from './createEffectRunner';
+import { getSyncedDocument } from './getSyncedDocument';
 import { createLevelStore } from './levelStore';
 import type {
   RecordingStore,
@@ -19,23 +20,30 @@ import { waitForPhase } from './waitForPhase';
 
 /** Runs the recording state machine for one screen. Creating the store has no side effect. */
 export function createRecordingStore(options: RecordingStoreOptions): RecordingStore {
-  const { bookId, libraryStore, services } = options;
-  const document = libraryStore.getState().documents[bookId];
-  let machineState = createRecordingState(createPhraseTable(document));
+  const { bookId, services, undoStatesByBookId } = options;
+  const phrases = createPhraseTable(getSyncedDocument(options));
+  let machineState = createRecordingState(phrases, undoStatesByBookId?.get(bookId));
   let disconnectScreen: Unsubscribe | null = null;
   let isEntered = false;
 
   const levelStore = createLevelStore();
   const context = { ...options, levelStore, dispatchEvent, getMachineState: () => machineState };
   const runEffect = createEffectRunner(context);
-  const syncDocument = createDocumentSync(context);
 
   function dispatchEvent(event: RecordingEvent): void {
     const { state, effects } = applyEvent(machineState, event, services.clock.getMonotonicMs());
     machineState = state;
+    undoStatesByBookId?.set(bookId, state.undo);
     // Effects start before subscribers render, so that rendering does not delay a boundary.
     effects.forEach((effect) => void runEffect(effect));
     store.setState(getRecordingView(machineState));
+  }
+
+  /** A control can still be pressed while the screen saves before leaving, or slides away. */
+  function dispatchInput(event: AuthorEvent): void {
+    if (isEntered) {
+      dispatchEvent(event);
+    }
   }
 
   const store: RecordingStore = createStore<RecordingStoreState>()(() => ({
@@ -43,7 +51,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     levelStore,
     enterScreen() {
       isEntered = true;
-      disconnectScreen ??= connectScreen(context, syncDocument);
+      disconnectScreen ??= connectScreen(context);
     },
     async leaveScreen() {
       isEntered = false;
@@ -54,17 +62,17 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
         disconnectScreen = null;
       }
     },
-    pressRecord: () => dispatchEvent({ type: 'recordPressed' }),
-    pressStop: () => dispatchEvent({ type: 'stopPressed' }),
-    pressPlay: () => dispatchEvent({ type: 'playPressed' }),
-    restartPhrase: () => dispatchEvent({ type: 'againPressed' }),
-    undoCapture: () => dispatchEvent({ type: 'undoPressed' }),
-    selectNextUnrecorded: () => dispatchEvent({ type: 'unrecordedPressed' }),
-    tapPhrase: (phraseId) => dispatchEvent({ type: 'phraseTapped', phraseId }),
-    pressKey: ({ code, isRepeat }) => dispatchEvent({ type: 'keyPressed', code, isRepeat }),
-    retrySave: () => dispatchEvent({ type: 'retryPressed' }),
-    dismissPermissionSheet: () => dispatchEvent({ type: 'permissionSheetDismissed' }),
-    dismissNotice: () => dispatchEvent({ type: 'noticeDismissed' }),
+    pressRecord: () => dispatchInput({ type: 'recordPressed' }),
+    pressStop: () => dispatchInput({ type: 'stopPressed' }),
+    pressPlay: () => dispatchInput({ type: 'playPressed' }),
+    restartPhrase: () => dispatchInput({ type: 'againPressed' }),
+    undoCapture: () => dispatchInput({ type: 'undoPressed' }),
+    selectNextUnrecorded: () => dispatchInput({ type: 'unrecordedPressed' }),
+    tapPhrase: (phraseId) => dispatchInput({ type: 'phraseTapped', phraseId }),
+    pressKey: ({ code, isRepeat }) => dispatchInput({ type: 'keyPressed', code, isRepeat }),
+    retrySave: () => dispatchInput({ type: 'retryPressed' }),
+    dismissPermissionSheet: () => dispatchInput({ type: 'permissionSheetDismissed' }),
+    dismissNotice: () => dispatchInput({ type: 'noticeDismissed' }),
   }));
 
   store.subscribe(({ phase }, previous) => {

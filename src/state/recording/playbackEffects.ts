@@ -1,11 +1,12 @@
 import type { Clip } from '@/domain/book';
+import { syncPhrases } from '@/domain/phrases/syncPhrases';
 import { writeChimeFile } from '@/storage/capture/chimeFile';
 import { findAudioFile } from '@/storage/capture/findAudioFile';
 import { getBookFilePath } from '@/storage/fileLayout';
 
 import type { EffectContext } from './recordingStoreTypes';
 
-export interface PlaybackEffects {
+interface PlaybackEffects {
   playClip(clip: Clip, playbackId: number): Promise<void>;
   playChime(): Promise<void>;
   stopPlayback(): Promise<void>;
@@ -50,7 +51,7 @@ export function createPlaybackEffects(context: EffectContext): PlaybackEffects {
   };
 }
 
-/** The player also rejects sound files, as during a call, so the file itself is checked first. */
+/** The player also rejects intact files, as during a call, so the file itself is checked first. */
 async function removeClipIfUnreadable(context: EffectContext, clip: Clip): Promise<boolean> {
   const { bookId, libraryStore, services } = context;
   const path = getBookFilePath(services.fileSystem, bookId, clip.localPath);
@@ -62,10 +63,10 @@ async function removeClipIfUnreadable(context: EffectContext, clip: Clip): Promi
     return false;
   }
   const { updateBook, removeUnreferencedFiles } = libraryStore.getState();
-  const result = await updateBook(bookId, (document) => ({
-    ...document,
-    clips: document.clips.filter(({ id }) => id !== clip.id),
-  }));
+  const result = await updateBook(bookId, (storedDocument) => {
+    const document = syncPhrases(storedDocument);
+    return { ...document, clips: document.clips.filter(({ id }) => id !== clip.id) };
+  });
   await removeUnreferencedFiles(bookId, [clip.localPath]);
   return result.outcome === 'saved';
 }

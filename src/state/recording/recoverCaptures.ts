@@ -8,7 +8,7 @@ import { readCapture, type Capture } from '@/storage/capture/journal';
 
 import { saveCapture, type SaveOptions } from './saveCapture';
 
-export interface RecoveryReport {
+interface RecoveryReport {
   recoveredPhraseCount: number;
   /** Books with a capture that could not be saved and is still on disk. */
   failedBookCount: number;

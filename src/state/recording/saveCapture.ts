@@ -1,12 +1,8 @@
-import type { AudioFormat, BookDocument } from '@/domain/book';
-import {
-  attachClips,
-  type Attachment,
-  type ClipCandidate,
-} from '@/domain/recording/clips/attachClips';
+import { syncPhrases } from '@/domain/phrases/syncPhrases';
+import { attachClips, type Attachment } from '@/domain/recording/clips/attachClips';
+import type { ClipCandidate } from '@/domain/recording/clips/clipCandidates';
 import { planClips, type ClipPlan } from '@/domain/recording/clips/planClips';
 import type { CaptureResult } from '@/domain/recording/machine/events';
-import { findFormatMismatch } from '@/media/audio/aac';
 import type { FileSystem } from '@/services/FileSystem';
 import type { LibraryStore } from '@/state/libraryStore';
 import { removeCaptureFiles } from '@/storage/capture/captureFiles';
@@ -49,9 +45,10 @@ async function saveClips(
   options: SaveOptions,
 ): Promise<CaptureResult> {
   const { bookId, libraryStore, fileSystem, yieldControl } = options;
-  const opened = await libraryStore.getState().openBook(bookId);
+  // The first read of a book removes unreferenced clip files, so it must precede cutting.
+  const opened = await libraryStore.getState().readBook(bookId);
   if (opened.outcome === 'failed') {
-    throw new Error(`openBook failed for bookId ${bookId} with reason ${opened.reason}`);
+    throw new Error(`readBook failed for bookId ${bookId} with reason ${opened.reason}`);
   }
 
   const audioFile = await findAudioFile(fileSystem, capture.audioPath, yieldControl);
@@ -68,34 +65,18 @@ async function saveClips(
 
   let candidates: ClipCandidate[] = [];
   if (audioFile && plans.length > 0) {
-    if (hasFormatConflict(opened.document, plans, audioFile.format)) {
-      return { outcome: 'formatMismatch' };
-    }
     const bookDirectory = getBookDirectory(fileSystem, bookId);
     candidates = await cutClips(fileSystem, audioFile, plans, { ...options, bookDirectory });
   }
 
-  const { attachedClips, replacements } = await saveCandidates(candidates, isRecovery, options);
+  const { savedClips, replacements } = await saveCandidates(candidates, isRecovery, options);
   return {
     outcome: 'saved',
-    savedPhraseIds: attachedClips.map((clip) => clip.phraseId),
+    savedPhraseIds: savedClips.map((clip) => clip.phraseId),
     replacements,
     silentPhraseCount: plans.filter((plan) => plan.speechPresence === 'silent').length,
     missingPhraseIds,
   };
-}
-
-/** True when a clip that stays in the book could not be concatenated with clips of `format`. */
-function hasFormatConflict(
-  document: BookDocument,
-  plans: readonly ClipPlan[],
-  format: AudioFormat,
-): boolean {
-  const replacingPlans = plans.filter((plan) => plan.shouldReplace);
-  const replacedPhraseIds = new Set(replacingPlans.map((plan) => plan.phraseId));
-  return document.clips.some(
-    (clip) => !replacedPhraseIds.has(clip.phraseId) && findFormatMismatch(format, clip.format),
-  );
 }
 
 /** Attaches the candidates to the latest document, and removes the files of all others. */
@@ -107,7 +88,7 @@ async function saveCandidates(
   const { updateBook, removeUnreferencedFiles } = libraryStore.getState();
   let attachment: Attachment | undefined;
   const saved = await updateBook(bookId, (document) => {
-    attachment = attachClips(document, candidates, isRecovery);
+    attachment = attachClips(syncPhrases(document), candidates, isRecovery);
     return attachment.document;
   });
   const localPaths = candidates.map(({ clip }) => clip.localPath);

@@ -1,35 +1,35 @@
 import type { Clip } from '@/domain/book';
+import { syncPhrases } from '@/domain/phrases/syncPhrases';
 import {
   getRestorableClips,
   setClips,
   type ClipReplacement,
-} from '@/domain/recording/clips/attachClips';
-import { getBookFilePath, getClipLocalPath } from '@/storage/fileLayout';
+} from '@/domain/recording/clips/clipReplacements';
+import { getBookFilePath } from '@/storage/fileLayout';
 
 import type { EffectContext } from './recordingStoreTypes';
 
-/** Puts the replaced clips back, and returns the ids of their phrases: none after a failure. */
+/**
+ * Restores the replaced clips, and returns the ids of their phrases: none after a failure. No file
+ * is removed, so the change can be reversed.
+ */
 export async function restoreClips(
   context: EffectContext,
   replacements: readonly ClipReplacement[],
 ): Promise<string[]> {
-  const { bookId, libraryStore } = context;
-  const { updateBook, removeUnreferencedFiles } = libraryStore.getState();
-  if (!(await hasOldClipFiles(context, replacements))) {
+  const { bookId, libraryStore, getMachineState } = context;
+  const currentClips = getMachineState().phrases.document?.clips ?? [];
+  if (!(await hasClipFiles(context, getRestorableClips(currentClips, replacements)))) {
     return [];
   }
 
   let restoredClips: Clip[] = [];
-  const result = await updateBook(bookId, (document) => {
+  const result = await libraryStore.getState().updateBook(bookId, (storedDocument) => {
+    const document = syncPhrases(storedDocument);
     restoredClips = getRestorableClips(document.clips, replacements);
     return setClips(document, restoredClips);
   });
-  if (result.outcome === 'failed') {
-    return [];
-  }
-  const newClipPaths = replacements.map(({ newClipId }) => getClipLocalPath(newClipId));
-  await removeUnreferencedFiles(bookId, newClipPaths);
-  return restoredClips.map((clip) => clip.phraseId);
+  return result.outcome === 'failed' ? [] : restoredClips.map((clip) => clip.phraseId);
 }
 
 export function removeReplacedClips(
@@ -40,13 +40,13 @@ export function removeReplacedClips(
   return libraryStore.getState().removeUnreferencedFiles(bookId, localPaths);
 }
 
-async function hasOldClipFiles(
+async function hasClipFiles(
   { bookId, services: { fileSystem } }: EffectContext,
-  replacements: readonly ClipReplacement[],
+  clips: readonly Clip[],
 ): Promise<boolean> {
   const results = await Promise.all(
-    replacements.map(({ oldClip }) =>
-      fileSystem.hasPath(getBookFilePath(fileSystem, bookId, oldClip.localPath)).catch(() => false),
+    clips.map(({ localPath }) =>
+      fileSystem.hasPath(getBookFilePath(fileSystem, bookId, localPath)).catch(() => false),
     ),
   );
   return results.every(Boolean);

@@ -1,4 +1,4 @@
-import type { Segment, SegmentEnding } from '@/domain/recording/clips/segment';
+import type { Segment, SegmentLabel } from '@/domain/recording/clips/segment';
 import type { StartFailureCause } from '@/domain/recording/recordingNotice';
 import type { CaptureProgress } from '@/services/audio';
 import type { Services } from '@/services/Services';
@@ -13,7 +13,7 @@ import { createSegmentTracker } from './segmentTracker';
 const MIN_CAPTURE_DURATION_MS = 60_000;
 const SPACE_CHECK_INTERVAL_MS = 2000;
 
-export interface SessionListener {
+interface SessionListener {
   onLevel(levelDb: number): void;
   /** The capture cannot continue. The caller then stops it. */
   onFault(cause: 'inputLost' | 'storageFull'): void;
@@ -23,7 +23,7 @@ export interface SessionListener {
 export interface CaptureSession {
   /** Resolves to null once the microphone is live. */
   startCapture(): Promise<StartFailureCause | null>;
-  closeSegment(phraseId: string, ending: SegmentEnding): void;
+  closeSegment(label: SegmentLabel): void;
   /** The result has every segment, including those that could not be written to the journal. */
   stopCapture(): Promise<Capture>;
 }
@@ -94,8 +94,8 @@ export function createCaptureSession(
       return null;
     },
 
-    closeSegment(phraseId, ending) {
-      const segment = tracker.closeSegment(phraseId, ending);
+    closeSegment(label) {
+      const segment = tracker.closeSegment(label);
       segments.push(segment);
       writeJournal(() => appendSegment(fileSystem, files.journalPath, segment));
     },

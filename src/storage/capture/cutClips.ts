@@ -1,5 +1,5 @@
 import { createUuid } from '@/domain/createUuid';
-import type { ClipCandidate } from '@/domain/recording/clips/attachClips';
+import type { ClipCandidate } from '@/domain/recording/clips/clipCandidates';
 import type { ClipPlan } from '@/domain/recording/clips/planClips';
 import { getDurationMs, getPacketIndex } from '@/media/audio/aac';
 import type { AudioFile } from '@/media/audio/audioFile';
@@ -12,7 +12,7 @@ import { removeObsoletePath } from '@/storage/removeObsoletePath';
 /** Android reports wall-clock time as the position, which can be this far ahead of the audio. */
 const MAX_POSITION_LEAD_MS = 1000;
 
-export interface CutOptions {
+interface CutOptions {
   bookDirectory: string;
   yieldControl(): Promise<void>;
   onProgress?(fraction: number): void;
@@ -45,7 +45,7 @@ export async function cutClips(
   try {
     await fileSystem.createDirectory(`${bookDirectory}/${CLIPS_DIRECTORY}`);
     for (const plan of plans) {
-      const { phraseId, speechPresence, recordedAt, shouldReplace } = plan;
+      const { phraseId, phraseContext, speechPresence, recordedAt, shouldReplace } = plan;
       const id = createUuid();
       const localPath = getClipLocalPath(id);
       const outputPath = `${bookDirectory}/${localPath}`;
@@ -53,7 +53,7 @@ export async function cutClips(
       outputPaths.push(outputPath);
       const audio = await writeClipFile(fileSystem, audioFile, range, outputPath, yieldControl);
       const clip = { id, phraseId, localPath, ...audio, speechPresence, recordedAt };
-      candidates.push({ clip, shouldReplace });
+      candidates.push({ clip, shouldReplace, phraseContext });
       onProgress?.(candidates.length / plans.length);
       await yieldControl();
     }

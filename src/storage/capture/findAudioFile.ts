@@ -4,7 +4,7 @@ import type { FileSystem } from '@/services/FileSystem';
 
 /**
  * Returns null when the file is missing or holds no usable audio. A failed read rejects instead,
- * because the file may be sound and must not be discarded.
+ * because the file may be intact and must not be discarded.
  */
 export async function findAudioFile(
   fileSystem: FileSystem,

@@ -8,7 +8,7 @@ import type { Services } from '@/services/Services';
 import { createThrottledYield } from './createThrottledYield';
 import { cutClips, hasClipAudio } from './cutClips';
 
-export interface CaptureImport {
+interface CaptureImport {
   /** An ADTS or MP4 file. It is only read. */
   capturePath: string;
   bookDirectory: string;

@@ -22,8 +22,16 @@ const sampleSchema = z
   .tuple([z.number(), z.number()])
   .transform(([positionMs, levelDb]) => ({ positionMs, levelDb }));
 
+const phraseContextSchema = z.object({
+  matchKey: z.string(),
+  previousMatchKey: z.string(),
+  nextMatchKey: z.string(),
+  phraseStart: z.number(),
+});
+
 const segmentSchema = z.object({
   phraseId: z.string(),
+  phraseContext: phraseContextSchema.optional(),
   ending: z.enum(SEGMENT_ENDINGS),
   startMs: z.number().nonnegative(),
   endMs: z.number().nonnegative(),
@@ -37,7 +45,8 @@ export function appendSegment(
   segment: Segment,
 ): Promise<void> {
   const samples = segment.samples.map(({ positionMs, levelDb }) => [positionMs, levelDb]);
-  return appendLine(fileSystem, journalPath, JSON.stringify({ ...segment, samples }));
+  const line = escapeNonAscii(JSON.stringify({ ...segment, samples }));
+  return appendLine(fileSystem, journalPath, line);
 }
 
 export function appendCompletion(fileSystem: FileSystem, journalPath: string): Promise<void> {
@@ -58,6 +67,13 @@ export async function readCapture(fileSystem: FileSystem, files: CaptureFiles): 
 
 function appendLine(fileSystem: FileSystem, journalPath: string, line: string): Promise<void> {
   return fileSystem.appendBytes(journalPath, new TextEncoder().encode(`\n${line}`));
+}
+
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    (codeUnit) => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 }
 
 function parseSegment(line: string): Segment | undefined {

@@ -1,13 +1,13 @@
-import type { MeterSample, Segment, SegmentEnding } from '@/domain/recording/clips/segment';
+import type { MeterSample, Segment, SegmentLabel } from '@/domain/recording/clips/segment';
 import type { CaptureProgress } from '@/services/audio';
 import type { Clock } from '@/services/system';
 
-export interface SegmentTracker {
+interface SegmentTracker {
   /** Call once the microphone is live. It stands in for a progress report until the first one. */
   markStart(): void;
   addProgress(progress: CaptureProgress): void;
   /** Ends the open segment now, and opens the next at the same time. */
-  closeSegment(phraseId: string, ending: SegmentEnding): Segment;
+  closeSegment(label: SegmentLabel): Segment;
 }
 
 /** Converts presses to capture time: the last recorder position plus the time since its report. */
@@ -25,11 +25,11 @@ export function createSegmentTracker(clock: Clock): SegmentTracker {
       originMs = clock.getMonotonicMs() - positionMs;
       samples.push({ positionMs: Math.round(positionMs), levelDb: Math.round(levelDb * 10) / 10 });
     },
-    closeSegment(phraseId, ending) {
+    closeSegment(label) {
       const nowMs = clock.getMonotonicMs();
       const endMs = Math.max(startMs, Math.round(nowMs - (originMs ?? nowMs)));
       const recordedAt = clock.getDate().toISOString();
-      const segment = { phraseId, ending, startMs, endMs, recordedAt, samples };
+      const segment = { ...label, startMs, endMs, recordedAt, samples };
       startMs = endMs;
       samples = [];
       return segment;

@@ -1,6 +1,7 @@
 import type { AudioFormat, Book } from '@/domain/book';
 import { getClipsByPhraseId, getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 import { syncPhrases } from '@/domain/phrases/syncPhrases';
+import type { UndoState } from '@/domain/recording/machine/recordingState';
 import type { PermissionStatus } from '@/services/system';
 import { createRecordingStore } from '@/state/recording/createRecordingStore';
 import { getBookFilePath } from '@/storage/fileLayout';
@@ -42,7 +43,10 @@ export async function openRecording({
   const bookId = (await saveBook(fileSystem, { bodyRaw })).book.id;
   const libraryStore = await startLibrary(services);
   const initialDocument = await openDocument(libraryStore, bookId);
-  const store = createRecordingStore({ bookId, libraryStore, services });
+  const undoStatesByBookId = new Map<string, UndoState>();
+  const createStore = () =>
+    createRecordingStore({ bookId, libraryStore, services, undoStatesByBookId });
+  const store = createStore();
   const actions = store.getState();
   actions.enterScreen();
   await advanceTime(0);
@@ -88,6 +92,14 @@ export async function openRecording({
     async tapPhraseAt(index: number) {
       actions.tapPhrase(getPhraseId(index));
       await advanceTime(0);
+    },
+    /** Leaves the screen, and returns the entered store of a new one. */
+    async reopenBook() {
+      await actions.leaveScreen();
+      const newStore = createStore();
+      newStore.getState().enterScreen();
+      await advanceTime(0);
+      return newStore;
     },
     editBook: (fields: Partial<Book>) =>
       libraryStore

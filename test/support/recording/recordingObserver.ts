@@ -36,7 +36,9 @@ export function observeRecording(harness: RecordingHarness) {
   });
 
   store.subscribe((view, previous) => {
-    finishedPhraseIds.add(view.lastCapturedPhraseId);
+    if (previous.phase === 'recording' && view.capturedEndIndex > previous.capturedEndIndex) {
+      finishedPhraseIds.add(previous.currentPhraseId);
+    }
     if (view.phase === previous.phase && view.currentPhraseId === previous.currentPhraseId) return;
     const lastReading = readings.at(-1);
     if (lastReading && previous.phase === 'recording') lastReading.endMs = clock.getMonotonicMs();

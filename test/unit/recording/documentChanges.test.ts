@@ -1,5 +1,6 @@
 import type { Book } from '@/domain/book';
 
+import { setBookFields } from '../../support/books/bookDocuments';
 import { openRecording } from '../../support/recording/recordingHarness';
 
 /** Opens the editor with "Line 2" current, and returns the current text after coming back. */
@@ -52,4 +53,44 @@ test('discards the open clip when an edit replaces its phrase', async () => {
 
   expect(getView().phase).toBe('idle');
   expect(getRecordedFlags()).toEqual([true, false, false, false]);
+});
+
+describe('after an autosave, which stores new text with the old phrases', () => {
+  async function autosaveNewLine() {
+    const harness = await openRecording({ isRecorded: true });
+    await harness.actions.leaveScreen();
+    const insertLine = setBookFields({ bodyRaw: 'Inserted\nLine 1\nLine 2\nLine 3' });
+    await harness.libraryStore.getState().updateBook(harness.bookId, insertLine);
+    return harness;
+  }
+
+  test('shows the phrases of the new text at once', async () => {
+    const { actions, getView } = await autosaveNewLine();
+
+    actions.enterScreen();
+
+    expect(getView()).toMatchObject({ phraseCount: 5, recordedCount: 4 });
+  });
+
+  test('stores the phrases of the new text', async () => {
+    const { reopenBook, getRecordedFlags } = await autosaveNewLine();
+
+    await reopenBook();
+
+    expect(getRecordedFlags()).toEqual([true, false, true, true, true]);
+  });
+
+  test('records a new phrase although storing the phrases failed', async () => {
+    const harness = await autosaveNewLine();
+    harness.fileSystem.setCapacity(0);
+    harness.actions.enterScreen();
+    await harness.advanceTime(0);
+    harness.fileSystem.setCapacity(Infinity);
+
+    harness.actions.selectNextUnrecorded();
+    await harness.narratePhrases(1);
+    await harness.stopAndSave();
+
+    expect(harness.getRecordedFlags()).toEqual([true, true, true, true, true]);
+  });
 });

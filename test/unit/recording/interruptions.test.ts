@@ -1,5 +1,3 @@
-import { createRecordingStore } from '@/state/recording/createRecordingStore';
-
 import { openRecording, retakePhrase } from '../../support/recording/recordingHarness';
 
 const MEBIBYTE = 1024 * 1024;
@@ -51,6 +49,32 @@ describe('an interruption keeps the finished phrases and discards the open one',
       cause: 'storageFull',
       keptPhraseCount: 2,
     });
+  });
+});
+
+describe('a call that mutes the input in the middle of the second phrase', () => {
+  async function narrateIntoCall({ isRecorded = false } = {}) {
+    const { narratePhrases, recorder, advanceTime, getClips } = await openRecording({ isRecorded });
+    const oldClips = getClips();
+    await narratePhrases(2);
+    recorder.setLevel(-160);
+    await advanceTime(1000);
+    await narratePhrases(1);
+    recorder.loseInput();
+    await advanceTime(0);
+    return { oldClips, clips: getClips() };
+  }
+
+  test('flags that phrase', async () => {
+    const { clips } = await narrateIntoCall();
+
+    expect(clips.slice(0, 2).map((clip) => clip?.speechPresence)).toEqual(['speech', 'silent']);
+  });
+
+  test('keeps the old clip of that phrase', async () => {
+    const { oldClips, clips } = await narrateIntoCall({ isRecorded: true });
+
+    expect(clips.map((clip) => oldClips.includes(clip))).toEqual([false, true, true, true]);
   });
 });
 
@@ -167,11 +191,8 @@ describe('a full disk', () => {
 
   test('offers Retry again when the book is reopened', async () => {
     const harness = await failSaveOfTwoPhrases();
-    await harness.actions.leaveScreen();
 
-    const store = createRecordingStore({ ...harness, services: harness });
-    store.getState().enterScreen();
-    await harness.advanceTime(0);
+    const store = await harness.reopenBook();
 
     expect(store.getState().hasUnsavedCapture).toBe(true);
   });

@@ -39,6 +39,15 @@ describe('speech detection', () => {
 
     expect(plan?.speechPresence).toBe(expectedPresence);
   });
+
+  test('does not classify a noise gate before an interruption as a muted input', () => {
+    const pause = createLevels(-160, 300);
+    const [plan] = planClips(
+      createSegments(['record', pause, createSpeech(1000), pause], ['interruption', pause]),
+    );
+
+    expect(plan?.speechPresence).toBe('speech');
+  });
 });
 
 describe('the open clip at Stop', () => {

@@ -1,5 +1,3 @@
-import { createRecordingStore } from '@/state/recording/createRecordingStore';
-
 import { openRecording } from '../../support/recording/recordingHarness';
 
 const openRecordedBook = () => openRecording({ isRecorded: true });
@@ -150,7 +148,7 @@ test('keeps a readable clip that the player rejects', async () => {
 test('opens at the first unrecorded phrase', async () => {
   const harness = await openHalfRecordedBook();
 
-  const store = createRecordingStore({ ...harness, services: harness });
+  const store = await harness.reopenBook();
 
   expect(store.getState().currentPhraseNumber).toBe(3);
 });

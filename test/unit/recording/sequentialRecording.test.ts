@@ -31,9 +31,9 @@ test('moves the highlight during the press itself', async () => {
   actions.pressRecord();
 
   expect(getView()).toMatchObject({
-    lastCapturedPhraseId: getPhraseId(0),
+    capturedStartIndex: 0,
+    capturedEndIndex: 1,
     currentPhraseId: getPhraseId(1),
-    nextPhraseId: getPhraseId(2),
     recordedCount: 1,
   });
 });
@@ -189,6 +189,26 @@ test('saves the open clip when the screen is left', async () => {
   await actions.leaveScreen();
 
   expect(getRecordedFlags()).toEqual([true, true, false, false]);
+});
+
+test('ignores Record after the screen is left', async () => {
+  const { actions, narratePhrases, recorder } = await openRecording();
+  await actions.leaveScreen();
+
+  await narratePhrases(1);
+
+  expect(recorder.isCapturing()).toBe(false);
+});
+
+test('ignores Play while the screen saves before leaving', async () => {
+  const { actions, narratePhrases, advanceTime, player } = await openRecording();
+  await narratePhrases(2);
+
+  void actions.leaveScreen();
+  actions.pressPlay();
+  await advanceTime(0);
+
+  expect(player.playedPaths).toEqual([]);
 });
 
 test('keeps the screen awake only until the clips are saved', async () => {

@@ -1,69 +1,56 @@
-import type { BookDocument, Clip } from '@/domain/book';
-import { createPhraseTable } from '@/domain/recording/phraseTable';
+import type { BookDocument, Clip, DetachedClip } from '@/domain/book';
 
-export interface ClipReplacement {
-  oldClip: Clip;
-  newClipId: string;
-}
-
-export interface ClipCandidate {
-  clip: Clip;
-  /** False when the clip is kept only if its phrase has none. */
-  shouldReplace: boolean;
-}
+import {
+  createDetachedClips,
+  getStoredClips,
+  readdressCandidates,
+  type ClipCandidate,
+} from './clipCandidates';
+import { setClips, type ClipReplacement } from './clipReplacements';
 
 export interface Attachment {
   document: BookDocument;
-  attachedClips: Clip[];
+  savedClips: Clip[];
   replacements: ClipReplacement[];
 }
 
 /**
- * Gives each candidate to its phrase, unless an edit has removed that phrase. With `isRecovery`,
- * a clip that is at least as recent stays, which also makes a repeated recovery change nothing.
+ * Gives each candidate to its phrase, or detaches it when an edit has removed that phrase. With
+ * `isRecovery`, a clip that is at least as recent stays, so a repeated recovery changes nothing.
  */
 export function attachClips(
   document: BookDocument,
   candidates: readonly ClipCandidate[],
   isRecovery: boolean,
 ): Attachment {
-  const { indexByPhraseId, clipsByPhraseId } = createPhraseTable(document);
-  const attachedClips: Clip[] = [];
-  const replacements: ClipReplacement[] = [];
-
-  for (const { clip, shouldReplace } of candidates) {
-    const oldClip = clipsByPhraseId.get(clip.phraseId);
-    if (!indexByPhraseId.has(clip.phraseId)) {
-      continue;
-    }
-    if (!oldClip) {
-      attachedClips.push(clip);
-    } else if (shouldReplace && (!isRecovery || oldClip.recordedAt < clip.recordedAt)) {
-      attachedClips.push(clip);
-      replacements.push({ oldClip, newClipId: clip.id });
-    }
-  }
-  return { document: setClips(document, attachedClips), attachedClips, replacements };
-}
-
-/** Returns each old clip whose replacement is still in `clips`, addressed to that one's phrase. */
-export function getRestorableClips(
-  clips: Iterable<Clip>,
-  replacements: readonly ClipReplacement[],
-): Clip[] {
-  const oldClipsByNewId = new Map(replacements.map((item) => [item.newClipId, item.oldClip]));
-  return Array.from(clips).flatMap(({ id, phraseId }) => {
-    const oldClip = oldClipsByNewId.get(id);
-    return oldClip ? [{ ...oldClip, phraseId }] : [];
+  const oldClipsByPhraseId = new Map(getStoredClips(document).map((clip) => [clip.phraseId, clip]));
+  const accepted = readdressCandidates(document, candidates).filter(({ clip, shouldReplace }) => {
+    const oldClip = oldClipsByPhraseId.get(clip.phraseId);
+    return !oldClip || (shouldReplace && (!isRecovery || oldClip.recordedAt < clip.recordedAt));
   });
+  const savedClips = accepted.map(({ clip }) => clip);
+  const replacements = savedClips.flatMap((newClip) => {
+    const oldClip = oldClipsByPhraseId.get(newClip.phraseId);
+    return oldClip ? { oldClip, newClip } : [];
+  });
+
+  const phraseIds = new Set(document.phrases.map((phrase) => phrase.id));
+  const attachedClips = savedClips.filter((clip) => phraseIds.has(clip.phraseId));
+  const detachedClips = createDetachedClips(
+    accepted.filter(({ clip }) => !phraseIds.has(clip.phraseId)),
+  );
+  return {
+    document: setDetachedClips(setClips(document, attachedClips), detachedClips),
+    savedClips,
+    replacements,
+  };
 }
 
-/** Replaces the clip of each phrase that `clips` names. Returns `document` itself for no clips. */
-export function setClips(document: BookDocument, clips: readonly Clip[]): BookDocument {
-  if (clips.length === 0) {
+function setDetachedClips(document: BookDocument, detachedClips: DetachedClip[]): BookDocument {
+  if (detachedClips.length === 0) {
     return document;
   }
-  const phraseIds = new Set(clips.map((clip) => clip.phraseId));
-  const otherClips = document.clips.filter((clip) => !phraseIds.has(clip.phraseId));
-  return { ...document, clips: otherClips.concat(clips) };
+  const phraseIds = new Set(detachedClips.map(({ clip }) => clip.phraseId));
+  const otherClips = document.detachedClips.filter(({ clip }) => !phraseIds.has(clip.phraseId));
+  return { ...document, detachedClips: otherClips.concat(detachedClips) };
 }

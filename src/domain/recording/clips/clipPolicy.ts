@@ -4,7 +4,7 @@ import { getDurationMs, type Segment } from './segment';
 
 const MIN_OPEN_CLIP_DURATION_MS = 300;
 
-export type ClipPolicy = 'keep' | 'keepIfUnrecorded' | 'discard';
+type ClipPolicy = 'keep' | 'keepIfUnrecorded' | 'discard';
 
 /** For a clip that Record closed, and for an open clip of the capture's first phrase (a retake). */
 const INTENDED_CLIP_POLICIES: Record<SpeechPresence, ClipPolicy> = {

@@ -4,16 +4,14 @@ import { getClipPolicy } from './clipPolicy';
 import { placeBoundaries } from './placeBoundaries';
 import type { Segment, TimeRange } from './segment';
 import { shortenSilence } from './shortenSilence';
-import { detectSpeech, getSpeechThresholdDb } from './speechDetection';
+import { detectSpeech, findMutePositionMs, getSpeechThresholdDb } from './speechDetection';
 
 /** A range of a capture that is to become a phrase's clip. */
-export interface ClipPlan extends TimeRange {
-  phraseId: string;
+export interface ClipPlan
+  extends TimeRange, Pick<Segment, 'phraseId' | 'phraseContext' | 'recordedAt'> {
   /** The clip is complete when the capture's audio reaches this time. At most endMs. */
   requiredEndMs: number;
   speechPresence: SpeechPresence;
-  /** ISO 8601. */
-  recordedAt: string;
   /** False when the clip is kept only if its phrase has none. */
   shouldReplace: boolean;
 }
@@ -24,11 +22,13 @@ export interface ClipPlan extends TimeRange {
  */
 export function* planClips(segments: readonly Segment[]): Generator<ClipPlan> {
   const thresholdDb = getSpeechThresholdDb(segments);
+  const mutePositionMs = findMutePositionMs(segments);
 
   for (const [index, segment] of segments.entries()) {
-    const { phraseId, recordedAt } = segment;
+    const { phraseId, phraseContext, recordedAt } = segment;
     const placedSegment = placeBoundaries(segments[index - 1], segment, segments[index + 1]);
-    const speechPresence = detectSpeech(placedSegment.samples, thresholdDb);
+    const speechPresence =
+      segment.endMs > mutePositionMs ? 'silent' : detectSpeech(placedSegment.samples, thresholdDb);
     const policy = getClipPolicy(segment, speechPresence, phraseId === segments[0]?.phraseId);
     if (policy === 'discard') {
       continue;
@@ -39,6 +39,15 @@ export function* planClips(segments: readonly Segment[]): Generator<ClipPlan> {
         : placedSegment;
     const requiredEndMs = Math.min(endMs, segment.endMs);
     const shouldReplace = policy === 'keep';
-    yield { phraseId, startMs, endMs, requiredEndMs, speechPresence, recordedAt, shouldReplace };
+    yield {
+      phraseId,
+      phraseContext,
+      startMs,
+      endMs,
+      requiredEndMs,
+      speechPresence,
+      recordedAt,
+      shouldReplace,
+    };
   }
 }

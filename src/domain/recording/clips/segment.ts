@@ -1,3 +1,5 @@
+import type { PhraseContext } from '@/domain/matching/keyedPhrases';
+
 export interface MeterSample {
   positionMs: number;
   /** Input level in dBFS. */
@@ -14,10 +16,15 @@ export interface TimeRange {
   endMs: number;
 }
 
-/** The part of a capture between two presses, during which one phrase was highlighted. */
-export interface Segment extends TimeRange {
+export interface SegmentLabel {
   phraseId: string;
+  /** Identifies the phrase's text after an edit has removed `phraseId` from the book. */
+  phraseContext?: PhraseContext;
   ending: SegmentEnding;
+}
+
+/** The part of a capture between two presses, during which one phrase was highlighted. */
+export interface Segment extends SegmentLabel, TimeRange {
   /** ISO 8601 time of the ending. */
   recordedAt: string;
   /** In ascending position order. */

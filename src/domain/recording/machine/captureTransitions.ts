@@ -1,5 +1,5 @@
 import type { SegmentEnding } from '@/domain/recording/clips/segment';
-import { isUnrecordedAt } from '@/domain/recording/phraseTable';
+import { getPhraseContextAt, isUnrecordedAt } from '@/domain/recording/phraseTable';
 
 import { chainTransition, createTransition, type Effect, type Transition } from './effects';
 import { stopPlayback } from './playbackTransitions';
@@ -59,7 +59,8 @@ export function pressStop(state: RecordingState): Transition {
 
 export function handleCaptureStart(state: RecordingState, timeMs: number): Transition {
   const capture: CaptureStatus = {
-    lastClosedPhraseId: null,
+    startIndex: state.currentIndex,
+    endIndex: state.currentIndex,
     recordedCount: state.phrases.clipsByPhraseId.size,
   };
   // A press just after the first highlight was aimed at starting, not at closing the phrase.
@@ -114,7 +115,8 @@ export function handleCaptureStop(state: RecordingState, timeMs: number): Transi
 function closePhrase(state: RecordingState, previousCapture: CaptureStatus): Transition {
   const addedCount = isUnrecordedAt(state.phrases, state.currentIndex) ? 1 : 0;
   const capture: CaptureStatus = {
-    lastClosedPhraseId: getCurrentPhraseId(state),
+    startIndex: previousCapture.startIndex,
+    endIndex: previousCapture.endIndex + 1,
     recordedCount: previousCapture.recordedCount + addedCount,
   };
   const closedState: RecordingState = { ...state, activity: { kind: 'recording', capture } };
@@ -129,7 +131,10 @@ function closePhrase(state: RecordingState, previousCapture: CaptureStatus): Tra
 
 function closeSegment(state: RecordingState, ending: SegmentEnding): Effect[] {
   const phraseId = getCurrentPhraseId(state);
-  return phraseId === null ? [] : [{ type: 'closeSegment', phraseId, ending }];
+  const phraseContext = getPhraseContextAt(state.phrases, state.currentIndex);
+  return phraseId === null
+    ? []
+    : [{ type: 'closeSegment', label: { phraseId, phraseContext, ending } }];
 }
 
 function debounceRecord(state: RecordingState, timeMs: number): RecordingState {

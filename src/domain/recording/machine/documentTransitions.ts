@@ -1,4 +1,3 @@
-import { getRestorableClips } from '@/domain/recording/clips/attachClips';
 import {
   findUnrecordedIndex,
   mapPhraseIndex,
@@ -8,7 +7,7 @@ import {
 import { endCapture } from './captureTransitions';
 import { chainTransition, createTransition, type Transition } from './effects';
 import { stopPlayback } from './playbackTransitions';
-import { getCurrentPhraseId, type RecordingState } from './recordingState';
+import { getCurrentPhraseId, hasRestorableClips, type RecordingState } from './recordingState';
 
 /** Keeps the author at the same phrase. Audio stops when that phrase no longer exists. */
 export function handleDocumentChange(state: RecordingState, phrases: PhraseTable): Transition {
@@ -27,12 +26,11 @@ export function handleDocumentChange(state: RecordingState, phrases: PhraseTable
 }
 
 function replacePhrases(state: RecordingState, phrases: PhraseTable): Transition {
-  const clips = phrases.clipsByPhraseId.values();
   return createTransition({
     ...state,
     phrases,
     currentIndex: mapPhraseIndex(state.phrases, phrases, state.currentIndex),
     playStartIndex: mapPhraseIndex(state.phrases, phrases, state.playStartIndex),
-    canRestoreClips: getRestorableClips(clips, state.undoReplacements).length > 0,
+    canRestoreClips: hasRestorableClips(phrases, state.undo),
   });
 }

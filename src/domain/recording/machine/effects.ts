@@ -1,6 +1,6 @@
 import type { Clip } from '@/domain/book';
-import type { ClipReplacement } from '@/domain/recording/clips/attachClips';
-import type { SegmentEnding } from '@/domain/recording/clips/segment';
+import type { ClipReplacement } from '@/domain/recording/clips/clipReplacements';
+import type { SegmentLabel } from '@/domain/recording/clips/segment';
 
 import type { RecordingState } from './recordingState';
 
@@ -9,7 +9,7 @@ export type Effect =
   | { type: 'checkPermission' }
   | { type: 'requestPermission' }
   | { type: 'startCapture' }
-  | { type: 'closeSegment'; phraseId: string; ending: SegmentEnding }
+  | { type: 'closeSegment'; label: SegmentLabel }
   /** Stops the recorder, then saves the clips. */
   | { type: 'finishCapture' }
   | { type: 'retrySave' }

@@ -1,4 +1,4 @@
-import type { ClipReplacement } from '@/domain/recording/clips/attachClips';
+import type { ClipReplacement } from '@/domain/recording/clips/clipReplacements';
 import type { PhraseTable } from '@/domain/recording/phraseTable';
 import type { StartFailureCause } from '@/domain/recording/recordingNotice';
 
@@ -16,9 +16,9 @@ export interface SavedCapture {
 }
 
 /** After `failed` the capture is still on disk. */
-export type CaptureResult = SavedCapture | { outcome: 'formatMismatch' } | { outcome: 'failed' };
+export type CaptureResult = SavedCapture | { outcome: 'failed' };
 
-type AuthorEvent =
+export type AuthorEvent =
   | { type: 'recordPressed' }
   | { type: 'stopPressed' }
   | { type: 'playPressed' }

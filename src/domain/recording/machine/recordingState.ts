@@ -1,4 +1,7 @@
-import type { ClipReplacement } from '@/domain/recording/clips/attachClips';
+import {
+  getRestorableClips,
+  type ClipReplacement,
+} from '@/domain/recording/clips/clipReplacements';
 import { findUnrecordedIndex, type PhraseTable } from '@/domain/recording/phraseTable';
 import type { InterruptionCause, RecordingNotice } from '@/domain/recording/recordingNotice';
 
@@ -9,7 +12,9 @@ export type MicrophoneStatus = 'notAsked' | 'granted' | 'denied' | 'blocked';
 export type CaptureEndReason = 'finished' | 'stopped' | InterruptionCause;
 
 export interface CaptureStatus {
-  lastClosedPhraseId: string | null;
+  /** The spoken phrases that Record has closed, end excluded. */
+  startIndex: number;
+  endIndex: number;
   /** The number of phrases that will have a clip once the closed ones are saved. */
   recordedCount: number;
 }
@@ -23,6 +28,12 @@ export type Activity =
   /** Undo or Retry is writing the book. */
   | { kind: 'updatingBook' }
   | { kind: 'playing'; shouldContinue: boolean };
+
+export interface UndoState {
+  /** The next Undo press restores each `oldClip`. */
+  replacements: readonly ClipReplacement[];
+  isUndone: boolean;
+}
 
 export interface RecordingState {
   phrases: PhraseTable;
@@ -38,7 +49,7 @@ export interface RecordingState {
   recordEnabledAtMs: number;
   /** From 0 to 1. */
   saveProgress: number;
-  undoReplacements: readonly ClipReplacement[];
+  undo: UndoState;
   canRestoreClips: boolean;
   hasUnsavedCapture: boolean;
   microphoneStatus: MicrophoneStatus;
@@ -49,7 +60,10 @@ export interface RecordingState {
 
 export const IDLE: Activity = { kind: 'idle' };
 
-export function createRecordingState(phrases: PhraseTable): RecordingState {
+export function createRecordingState(
+  phrases: PhraseTable,
+  undo: UndoState = { replacements: [], isUndone: false },
+): RecordingState {
   return {
     phrases,
     activity: IDLE,
@@ -59,14 +73,18 @@ export function createRecordingState(phrases: PhraseTable): RecordingState {
     queuedCommand: null,
     recordEnabledAtMs: -Infinity,
     saveProgress: 0,
-    undoReplacements: [],
-    canRestoreClips: false,
+    undo,
+    canRestoreClips: hasRestorableClips(phrases, undo),
     hasUnsavedCapture: false,
     microphoneStatus: 'notAsked',
     isPermissionSheetVisible: false,
     isInBackground: false,
     notice: null,
   };
+}
+
+export function hasRestorableClips({ document }: PhraseTable, undo: UndoState): boolean {
+  return getRestorableClips(document?.clips ?? [], undo.replacements).length > 0;
 }
 
 /** True from a Record, Undo or Retry press until the book is written. */

@@ -14,10 +14,6 @@ export function handleSaveEnd(state: RecordingState, result: CaptureResult): Tra
   if (result.outcome === 'failed') {
     return returnToIdle({ ...state, hasUnsavedCapture: true, notice: { kind: 'saveFailed' } });
   }
-  if (result.outcome === 'formatMismatch') {
-    const currentIndex = state.playStartIndex;
-    return returnToIdle({ ...state, currentIndex, notice: { kind: 'formatMismatch' } });
-  }
   const notice = getCaptureNotice(state, state.activity.endReason, result);
   return finishSave({ ...state, currentIndex: getResumeIndex(state, result), notice }, result);
 }
@@ -85,9 +81,6 @@ function getRetryNotice(results: readonly CaptureResult[]): RecordingNotice | nu
   const phraseCount = countSavedPhrases(results);
   if (results.some((result) => result.outcome === 'failed')) {
     return { kind: 'saveFailed' };
-  }
-  if (results.some((result) => result.outcome === 'formatMismatch')) {
-    return { kind: 'formatMismatch' };
   }
   if (phraseCount > 0) {
     return { kind: 'captureRecovered', phraseCount };

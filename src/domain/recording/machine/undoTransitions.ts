@@ -1,4 +1,7 @@
-import type { ClipReplacement } from '@/domain/recording/clips/attachClips';
+import {
+  reverseReplacements,
+  type ClipReplacement,
+} from '@/domain/recording/clips/clipReplacements';
 
 import { chainTransition, createTransition, type Effect, type Transition } from './effects';
 import { returnToIdle, stopPlayback } from './playbackTransitions';
@@ -6,7 +9,7 @@ import { isBusy, selectPhrase, type RecordingState } from './recordingState';
 
 export function pressUndo(state: RecordingState): Transition {
   return state.canRestoreClips
-    ? startBookUpdate(state, { type: 'restoreClips', replacements: state.undoReplacements })
+    ? startBookUpdate(state, { type: 'restoreClips', replacements: state.undo.replacements })
     : createTransition(state);
 }
 
@@ -17,22 +20,25 @@ export function handleUndoEnd(state: RecordingState, restoredPhraseIds: string[]
   if (firstIndex === -1) {
     return returnToIdle({ ...state, notice: { kind: 'undoFailed' } });
   }
-  const undoneState: RecordingState = {
+  const isUndone = !state.undo.isUndone;
+  return returnToIdle({
     ...selectPhrase(state, firstIndex),
-    notice: { kind: 'undone', phraseCount: restoredIds.size },
-  };
-  return chainTransition(setUndoReplacements(undoneState, []), returnToIdle);
+    undo: { replacements: reverseReplacements(state.undo.replacements), isUndone },
+    canRestoreClips: true,
+    notice: { kind: isUndone ? 'undone' : 'redone', phraseCount: restoredIds.size },
+  });
 }
 
 /** Sets what Undo restores, and releases the files that it would have restored until now. */
 export function setUndoReplacements(
   state: RecordingState,
-  undoReplacements: readonly ClipReplacement[],
+  replacements: readonly ClipReplacement[],
 ): Transition {
-  const nextState = { ...state, undoReplacements, canRestoreClips: undoReplacements.length > 0 };
-  const replacements = state.undoReplacements;
-  return replacements.length > 0
-    ? createTransition(nextState, { type: 'removeReplacedClips', replacements })
+  const undo = { replacements, isUndone: false };
+  const nextState = { ...state, undo, canRestoreClips: replacements.length > 0 };
+  const oldReplacements = state.undo.replacements;
+  return oldReplacements.length > 0
+    ? createTransition(nextState, { type: 'removeReplacedClips', replacements: oldReplacements })
     : createTransition(nextState);
 }
 
