@@ -24,6 +24,11 @@ const STATIC_PROPS: WebViewProps = {
   textZoom: 100,
 };
 
+/** Removes the fragment, and the `/private` prefix to which `/var` resolves on an iOS device. */
+function normalizeUrl(url: string): string {
+  return url.replace(/#.*/, '').replace('file:///private/var/', 'file:///var/');
+}
+
 /** `readableDirectoryUrl` is the directory from which iOS lets a page load files. */
 export function createDeviceWebPageView(
   WebView: WebViewComponent,
@@ -64,7 +69,7 @@ export function createDeviceWebPageView(
         allowingReadAccessToURL={readableDirectoryUrl}
         style={{ backgroundColor }}
         accessibilityLabel={accessibilityLabel}
-        onShouldStartLoadWithRequest={(request) => request.url.split('#')[0] === url}
+        onShouldStartLoadWithRequest={(request) => normalizeUrl(request.url) === normalizeUrl(url)}
         onMessage={(event) => onMessage(event.nativeEvent.data)}
         onError={(event) => {
           // Suppresses the library's untranslated error view.

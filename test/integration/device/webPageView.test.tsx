@@ -9,12 +9,12 @@ import type { WebPageHandle } from '@/services/views';
 import { createFakeWebViewLibrary } from '../../support/nativeLibraries/fakeWebViewLibrary';
 import { PLATFORMS } from '../../support/nativeLibraries/platforms';
 
-const PAGE_URL = 'file:///documents/pages/1/index.html';
+const PAGE_URL = 'file:///var/documents/pages/1/index.html';
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   function renderPage() {
     const { WebView, getCurrentView } = createFakeWebViewLibrary(platform);
-    const WebPageView = createDeviceWebPageView(WebView, 'file:///documents/');
+    const WebPageView = createDeviceWebPageView(WebView, 'file:///var/documents/');
     const props = { ref: createRef<WebPageHandle>(), onMessage: jest.fn(), onLoadError: jest.fn() };
     render(
       <WebPageView {...props} url={PAGE_URL} backgroundColor="white" accessibilityLabel="Page" />,
@@ -25,17 +25,23 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test('lets the page read a picture of a book', () => {
     const view = renderPage().getCurrentView();
 
-    expect(view.canReadFile('file:///documents/books/1/media/a.jpg')).toBe(true);
+    expect(view.canReadFile('file:///var/documents/books/1/media/a.jpg')).toBe(true);
   });
 
   test.each([PAGE_URL, `${PAGE_URL}#p12`])('loads %s', (url) => {
     expect(renderPage().getCurrentView().navigateTo(url)).toBe('loaded');
   });
 
+  test('loads the page when the /var link in its URL has been resolved', () => {
+    const url = PAGE_URL.replace('/var/', '/private/var/');
+
+    expect(renderPage().getCurrentView().navigateTo(url)).toBe('loaded');
+  });
+
   test.each([
     'https://example.com/',
     'mailto:teacher@example.com',
-    'file:///documents/books/1/book.1.json',
+    'file:///var/documents/books/1/book.1.json',
     `${PAGE_URL}/../../2/index.html`,
   ])('blocks navigation to %s', (url) => {
     expect(renderPage().getCurrentView().navigateTo(url)).toBe('blocked');
