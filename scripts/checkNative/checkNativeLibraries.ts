@@ -4,6 +4,7 @@ import {
   listFiles,
   OUTPUT_DIRECTORY,
   type Platform,
+  PLATFORMS,
   readText,
   runCommand,
   runReactNative,
@@ -33,11 +34,13 @@ function listNativeLibraries(): PackageManifest[] {
     .map(readPackageManifest);
 }
 
-export function checkAutolinking(platform: Platform): string[] {
+export function checkAutolinking(): string[] {
   const config: AutolinkingConfig = JSON.parse(runReactNative(['config']));
-  return listNativeLibraries()
-    .filter(({ name }) => !config.dependencies[name]?.platforms[platform])
-    .map(({ name }) => `${name} is not autolinked`);
+  return PLATFORMS.flatMap((platform) =>
+    listNativeLibraries()
+      .filter(({ name }) => !config.dependencies[name]?.platforms[platform])
+      .map(({ name }) => `${name} is not autolinked on ${platform}`),
+  );
 }
 
 export function checkCodegen(platform: Platform): string[] {

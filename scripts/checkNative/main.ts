@@ -33,9 +33,9 @@ runCheck('the patches are applied', assertPatchesApplied);
 runCheck('ios: the project parses and names existing files', checkIosProject);
 runCheck('ios: the icon and splash assets are complete', checkIosAssets);
 runCheck('android: the project parses and names existing files', checkAndroidProject);
+runCheck('every native library is autolinked', checkAutolinking);
 
 for (const platform of PLATFORMS) {
-  runCheck(`${platform}: every native library is autolinked`, () => checkAutolinking(platform));
   runCheck(`${platform}: codegen passes`, () => checkCodegen(platform));
   runCheck(`${platform}: the release bundle compiles`, () => buildReleaseBundle(platform));
   runCheck(`${platform}: the bundle has no development code`, () => checkBundleSources(platform));
