@@ -1,6 +1,12 @@
 import { readUint } from '@/media/bytes';
-import { type Box, findPayload, parseBoxes, requirePayload } from '@/media/mp4/boxes';
-import { parseSampleTable, parseTableEntries } from '@/media/mp4/sampleTable';
+import {
+  type Box,
+  findPayload,
+  parseBoxes,
+  parseTableEntries,
+  requirePayload,
+} from '@/media/mp4/boxes';
+import { parseSampleTable } from '@/media/mp4/sampleTable';
 import {
   AUDIO_HANDLER_TYPE,
   getTimeFieldByteLength,
@@ -66,12 +72,14 @@ function parseEdits(movieBoxes: readonly Box[], track: Track): Edit[] {
   const mediaTimescale = parseTiming(requirePayload(track.mediaBoxes, 'mdhd')).timescale;
   const fieldByteLength = getTimeFieldByteLength(editList);
 
-  return parseTableEntries(editList, 2 * fieldByteLength + 4).flatMap((entry) => {
+  return parseTableEntries(editList, 2 * fieldByteLength + 4, (_table, durationOffset) => {
+    const startOffset = durationOffset + fieldByteLength;
     // A media time of -1 marks a delay, which presents no packets.
-    const isDelay = readUint(entry, fieldByteLength, 1) === 0xff;
-    const startMs = (readUint(entry, fieldByteLength, fieldByteLength) * 1000) / mediaTimescale;
-    const durationMs = (readUint(entry, 0, fieldByteLength) * 1000) / movieTimescale;
+    const isDelay = readUint(editList, startOffset, 1) === 0xff;
+    const startMs = (readUint(editList, startOffset, fieldByteLength) * 1000) / mediaTimescale;
+    const durationMs =
+      (readUint(editList, durationOffset, fieldByteLength) * 1000) / movieTimescale;
     // A duration of 0 extends the edit to the end of the media.
     return isDelay ? [] : [{ startMs, endMs: durationMs === 0 ? Infinity : startMs + durationMs }];
-  });
+  }).flat();
 }

@@ -28,7 +28,7 @@ const DATA_INFORMATION_BOX = encodeBox('dinf', [
   encodeFullBox('dref', [encodeUint32s([1]), encodeFullBox('url ', [], SELF_CONTAINED_FLAG)]),
 ]);
 
-export interface M4aContent {
+interface M4aContent {
   format: AudioFormat;
   /** The size of each packet, from encodeUint32s. A long table can be encoded in parts. */
   packetSizeTable: Uint8Array;

@@ -9,7 +9,7 @@ import type { AudioFile } from './audioFile';
 import { encodeM4aHeader } from './m4aWriter';
 import { getPacketRuns, type PacketRange, slicePacketTable } from './packetTable';
 
-export type ClipAudio = Pick<Clip, 'format' | 'packetCount' | 'durationMs'>;
+type ClipAudio = Pick<Clip, 'format' | 'packetCount' | 'durationMs'>;
 
 /** Consecutive packets that one read of `byteRange` covers. */
 interface PacketBatch extends PacketRange {

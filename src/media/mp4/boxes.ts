@@ -1,5 +1,5 @@
 /** Box structure of ISO base media (MP4, M4A) and QuickTime files: ISO/IEC 14496-12, 4.2. */
-import { readAscii, readUint } from '@/media/bytes';
+import { createDataView, readAscii, readUint, sliceBytes } from '@/media/bytes';
 import { MediaFormatError } from '@/media/MediaFormatError';
 
 export const BOX_TYPE_OFFSET = 4;
@@ -8,6 +8,7 @@ export const LARGE_BOX_HEADER_BYTE_LENGTH = 16;
 
 const SIZE_TO_PARENT_END = 0;
 const SIZE_IN_64_BITS = 1;
+const TABLE_ENTRIES_OFFSET = 8;
 
 export interface BoxHeader {
   type: string;
@@ -88,4 +89,22 @@ export function requirePayload(boxes: readonly Box[], type: string): Uint8Array 
 /** Returns the children of the first box of `type`. */
 export function requireChildren(boxes: readonly Box[], type: string): Box[] {
   return parseBoxes(requirePayload(boxes, type));
+}
+
+/**
+ * Parses a payload of version and flags, an entry count, and entries of one size. `parseEntry`
+ * receives a view of `payload` and the entry's offset in it.
+ */
+export function parseTableEntries<Entry>(
+  payload: Uint8Array,
+  entryByteLength: number,
+  parseEntry: (table: DataView, offset: number) => Entry,
+): Entry[] {
+  const endOffset = TABLE_ENTRIES_OFFSET + readUint(payload, 4, 4) * entryByteLength;
+  const table = createDataView(sliceBytes(payload, 0, endOffset));
+  const entries: Entry[] = [];
+  for (let offset = TABLE_ENTRIES_OFFSET; offset < endOffset; offset += entryByteLength) {
+    entries.push(parseEntry(table, offset));
+  }
+  return entries;
 }

@@ -1,50 +1,56 @@
-/** Locates a track's samples from `stsz`, `stsc` and `stco` or `co64`: ISO/IEC 14496-12, 8.7. */
+/** Locates a track's samples from its chunks and `stsz`: ISO/IEC 14496-12, 8.7. */
 import type { ByteRange } from '@/domain/book';
 import { createDataView, readUint, sliceBytes } from '@/media/bytes';
 import { MediaFormatError } from '@/media/MediaFormatError';
 
-import { type Box, findPayload, requirePayload } from './boxes';
+import { type Box, requirePayload } from './boxes';
+import { parseChunks } from './chunkTable';
 
 /** Bounds a table that the file does not store, because all its samples have one size. */
 const MAX_UNIFORM_SAMPLE_COUNT = 1_000_000;
+/** Old QuickTime audio tracks store this, whatever the size of their samples. */
+const PLACEHOLDER_SAMPLE_SIZE = 1;
 
 /** Parallel arrays. Every sample is inside the file, and the sizes total at most its length. */
-export interface SampleTable {
+interface SampleTable {
   offsets: number[];
   sizes: number[];
 }
 
 export function parseSampleTable(boxes: readonly Box[], fileByteLength: number): SampleTable {
-  const sizes = parseSampleSizes(requirePayload(boxes, 'stsz'), fileByteLength);
-  const sampleCountByFirstChunk = parseSampleToChunk(requirePayload(boxes, 'stsc'));
+  const sizes = parseSampleSizes(boxes, fileByteLength);
   const offsets: number[] = [];
-  let samplesPerChunk = 0;
   let totalByteLength = 0;
 
-  parseChunkOffsets(boxes).forEach((chunkOffset, chunkIndex) => {
-    samplesPerChunk = sampleCountByFirstChunk.get(chunkIndex + 1) ?? samplesPerChunk;
-    const endIndex = Math.min(offsets.length + samplesPerChunk, sizes.length);
-    let offset = chunkOffset;
+  for (const chunk of parseChunks(boxes, sizes.length)) {
+    const endIndex = offsets.length + chunk.sampleCount;
+    let offset = chunk.offset;
     for (let index = offsets.length; index < endIndex; index++) {
       offsets.push(offset);
       offset += sizes[index] ?? 0;
     }
-    totalByteLength += offset - chunkOffset;
-    if (Math.max(offset, totalByteLength) > fileByteLength) {
-      throw new MediaFormatError(
-        'malformed',
-        `chunk ${chunkIndex} at offset ${chunkOffset} exceeds fileByteLength ${fileByteLength}`,
-      );
+    totalByteLength += offset - chunk.offset;
+    if (offset > fileByteLength || totalByteLength > fileByteLength) {
+      const message = `chunk at offset ${chunk.offset} exceeds fileByteLength ${fileByteLength}`;
+      throw new MediaFormatError('malformed', message);
     }
-  });
-
-  if (offsets.length < sizes.length) {
-    throw new MediaFormatError(
-      'malformed',
-      `chunks hold ${offsets.length} samples, expected sampleCount ${sizes.length}`,
-    );
   }
   return { offsets, sizes };
+}
+
+/** Returns the bytes that a track occupies. Unlike a SampleTable, this also scales to PCM audio. */
+export function parseTrackRanges(boxes: readonly Box[], fileByteLength: number): ByteRange[] {
+  const { uniformSize, sampleCount } = parseSampleSizeHeader(boxes);
+  if (uniformSize === 0) {
+    return getSampleRuns(parseSampleTable(boxes, fileByteLength));
+  }
+  if (uniformSize === PLACEHOLDER_SAMPLE_SIZE) {
+    throw new MediaFormatError('unsupported', `uniformSize ${uniformSize} is not a size in bytes`);
+  }
+  return parseChunks(boxes, sampleCount).map((chunk) => ({
+    offset: chunk.offset,
+    byteLength: chunk.sampleCount * uniformSize,
+  }));
 }
 
 /** Merges adjacent samples into byte ranges, so that they are read or written together. */
@@ -64,18 +70,17 @@ export function getSampleRuns({ offsets, sizes }: SampleTable): ByteRange[] {
   return runs;
 }
 
-/** Splits a payload of version and flags, an entry count, and entries of one size. */
-export function parseTableEntries(payload: Uint8Array, entryByteLength: number): Uint8Array[] {
-  const entryCount = readUint(payload, 4, 4);
-  const table = sliceBytes(payload, 8, entryCount * entryByteLength);
-  return Array.from({ length: entryCount }, (_, index) =>
-    sliceBytes(table, index * entryByteLength, entryByteLength),
-  );
+/** `uniformSize` is 0 when a table of sizes follows. */
+function parseSampleSizeHeader(boxes: readonly Box[]): {
+  uniformSize: number;
+  sampleCount: number;
+} {
+  const payload = requirePayload(boxes, 'stsz');
+  return { uniformSize: readUint(payload, 4, 4), sampleCount: readUint(payload, 8, 4) };
 }
 
-function parseSampleSizes(payload: Uint8Array, fileByteLength: number): number[] {
-  const uniformSize = readUint(payload, 4, 4);
-  const sampleCount = readUint(payload, 8, 4);
+function parseSampleSizes(boxes: readonly Box[], fileByteLength: number): number[] {
+  const { uniformSize, sampleCount } = parseSampleSizeHeader(boxes);
   if (uniformSize !== 0) {
     const maxCount = Math.min(Math.floor(fileByteLength / uniformSize), MAX_UNIFORM_SAMPLE_COUNT);
     if (sampleCount > maxCount) {
@@ -83,24 +88,10 @@ function parseSampleSizes(payload: Uint8Array, fileByteLength: number): number[]
     }
     return new Array<number>(sampleCount).fill(uniformSize);
   }
-  const table = createDataView(sliceBytes(payload, 12, sampleCount * 4));
+  const table = createDataView(sliceBytes(requirePayload(boxes, 'stsz'), 12, sampleCount * 4));
   const sizes: number[] = [];
   for (let index = 0; index < sampleCount; index++) {
     sizes.push(table.getUint32(index * 4));
   }
   return sizes;
-}
-
-/** Maps the 1-based number of the first chunk of each run to the run's samples per chunk. */
-function parseSampleToChunk(payload: Uint8Array): Map<number, number> {
-  const entries = parseTableEntries(payload, 12);
-  return new Map(entries.map((entry) => [readUint(entry, 0, 4), readUint(entry, 4, 4)]));
-}
-
-function parseChunkOffsets(boxes: readonly Box[]): number[] {
-  const largeOffsets = findPayload(boxes, 'co64');
-  const entries = largeOffsets
-    ? parseTableEntries(largeOffsets, 8)
-    : parseTableEntries(requirePayload(boxes, 'stco'), 4);
-  return entries.map((entry) => readUint(entry, 0, entry.length));
 }

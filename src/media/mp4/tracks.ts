@@ -18,7 +18,7 @@ export interface Track {
   mediaBoxes: Box[];
 }
 
-export interface Timing {
+interface Timing {
   /** Units per second. */
   timescale: number;
   duration: number;

@@ -16,7 +16,7 @@ import {
 const TRACK_HEADER_FIELDS_BYTE_LENGTH = 28;
 const MATRIX_BYTE_LENGTH = 36;
 
-export interface VideoProperties {
+interface VideoProperties {
   /** As displayed, after rotation is applied. */
   width: number;
   height: number;

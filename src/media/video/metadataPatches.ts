@@ -4,16 +4,14 @@
  */
 import type { ByteRange } from '@/domain/book';
 import { CHUNK_BYTE_LENGTH, splitIntoChunks } from '@/media/fileChunks';
-import { MediaFormatError } from '@/media/MediaFormatError';
-import { BOX_HEADER_BYTE_LENGTH, parseBoxes } from '@/media/mp4/boxes';
+import { BOX_HEADER_BYTE_LENGTH } from '@/media/mp4/boxes';
 import { encodeBoxHeader } from '@/media/mp4/encodeBox';
 import { type FileBox, getPayloadRange, type Mp4Layout } from '@/media/mp4/fileBoxes';
-import { getSampleRuns, parseSampleTable } from '@/media/mp4/sampleTable';
-import { parseSampleTableBoxes, parseTracks } from '@/media/mp4/tracks';
 
-import { cleanMoviePayload, isAudioOrVideo } from './cleanMovie';
+import { cleanMoviePayload } from './cleanMovie';
+import { findUnreferencedRanges } from './unreferencedRanges';
 
-export interface FilePatch {
+interface FilePatch {
   offset: number;
   bytes: Uint8Array;
 }
@@ -25,7 +23,7 @@ export function createMetadataPatches(layout: Mp4Layout): FilePatch[] {
     (box) => box !== layout.movieBox && box.type !== 'ftyp' && box.type !== 'mdat',
   );
   return [
-    ...createZeroPatches([...getMetadataSampleRanges(layout), ...erasedBoxes]),
+    ...createZeroPatches([...findUnreferencedRanges(layout), ...erasedBoxes]),
     ...erasedBoxes.map(({ offset, byteLength }) => ({
       offset,
       bytes: encodeBoxHeader('free', byteLength - BOX_HEADER_BYTE_LENGTH),
@@ -35,27 +33,6 @@ export function createMetadataPatches(layout: Mp4Layout): FilePatch[] {
       bytes: cleanMoviePayload(layout.moviePayload),
     },
   ];
-}
-
-/** Erasing a track only unlists its samples, which would stay readable in `mdat`. */
-function getMetadataSampleRanges(layout: Mp4Layout): ByteRange[] {
-  const ranges = parseTracks(parseBoxes(layout.moviePayload))
-    .filter((track) => !isAudioOrVideo(track))
-    .map((track) => parseSampleTable(parseSampleTableBoxes(track), layout.fileByteLength))
-    .flatMap(getSampleRuns);
-
-  const dataBoxes = layout.fileBoxes.filter((box) => box.type === 'mdat');
-  const invalidRange = ranges.find((range) => !dataBoxes.some((box) => isInsideBox(range, box)));
-  if (invalidRange) {
-    const message = `sample at offset ${invalidRange.offset} is outside mdat`;
-    throw new MediaFormatError('malformed', message);
-  }
-  return ranges;
-}
-
-function isInsideBox(range: ByteRange, box: FileBox): boolean {
-  const { offset, byteLength } = getPayloadRange(box);
-  return range.offset >= offset && range.offset + range.byteLength <= offset + byteLength;
 }
 
 /** The patches share one buffer, so their memory does not depend on the size of the ranges. */

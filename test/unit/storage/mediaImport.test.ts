@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 
 import { concatBytes, encodeAscii } from '@/media/bytes';
+import { parseBoxes, requirePayload } from '@/media/mp4/boxes';
 import { encodeBox } from '@/media/mp4/encodeBox';
 import type { FileSystem } from '@/services/FileSystem';
 import { importMedia, type MediaImportRequest } from '@/storage/mediaImport';
@@ -18,6 +19,7 @@ import {
 import {
   createGeotaggedPortraitVideo,
   createVideo,
+  replaceBoxes,
   VIDEO_DURATION_MS,
 } from '../../support/media/videos';
 import { createMemoryFileSystem, type MemoryFileSystem } from '../../support/memoryFileSystem';
@@ -50,6 +52,10 @@ async function importBytes(
     },
   );
   return { item, bytes: await fileSystem.readBytes(`${BOOK_DIRECTORY}/${item.localPath}`) };
+}
+
+function getMediaDataCrc32(bytes: Uint8Array) {
+  return CRC32.buf(requirePayload(parseBoxes(bytes), 'mdat'));
 }
 
 describe('pictures', () => {
@@ -100,7 +106,7 @@ describe.each([
     expect(decodeFrames(bytes)).toEqual(decodeFrames(source));
   });
 
-  test('keeps its sound', async () => {
+  test('keeps its audio', async () => {
     const { bytes } = await importBytes(source);
 
     expect(decodePcm(bytes).join()).toBe(decodePcm(source).join());
@@ -135,6 +141,25 @@ describe('videos', () => {
     const { bytes } = await importBytes(concatBytes([video, trailer]));
 
     expect(hasPrivateText(bytes)).toBe(false);
+  });
+
+  test('erases the interim moov that an iPhone leaves inside mdat', async () => {
+    const interimMovie = encodeBox('hoov', [encodeAscii(PRIVATE_TEXT)]);
+    const source = replaceBoxes(video, 'mdat', (box) =>
+      encodeBox('mdat', [box.payload, interimMovie]),
+    );
+
+    const { bytes } = await importBytes(source);
+
+    expect(hasPrivateText(bytes)).toBe(false);
+  });
+
+  test('keeps PCM audio of more than a million samples', async () => {
+    const source = createVideo('mov', ['-af', 'aloop=30:39690', '-c:a', 'pcm_s16le']);
+
+    const { bytes } = await importBytes(source);
+
+    expect(getMediaDataCrc32(bytes)).toBe(getMediaDataCrc32(source));
   });
 
   test('reports the stored size without a rotation', async () => {
@@ -180,6 +205,16 @@ describe('failures', () => {
     ['an empty file', 'unreadable', new Uint8Array(0)],
     ['a truncated picture', 'unreadable', jpeg.subarray(0, -100)],
     ['a truncated video', 'unreadable', video.subarray(0, -100)],
+    [
+      'a video with frames outside mdat',
+      'unreadable',
+      replaceBoxes(video, 'mdat', (box) => encodeBox('free', [box.payload])),
+    ],
+    [
+      'a video with a placeholder audio sample size',
+      'unsupported',
+      createVideo('mov', ['-c:a', 'pcm_u8']),
+    ],
     ['text', 'unsupported', encodeAscii('This is not a picture.')],
     ['HEIC', 'unsupported', encodeBox('ftyp', [encodeAscii('heic\0\0\0\0mif1')])],
     ['an MP4 without a video track', 'unsupported', createSilentM4a(10)],
