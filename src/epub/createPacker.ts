@@ -37,15 +37,15 @@ async function writeEpub(plan: BuildPlan, context: BuildContext): Promise<Packed
   const { output } = context;
   const zip = await createZipAppender(output, plan.textArchive);
 
-  const narration = await zip.addStoredEntry(plan.audioPath, () =>
-    appendNarration(context, plan.audioFormat, plan.timedClips),
-  );
-  for (const { path, bytes } of plan.fontEntries) {
+  for (const { path, bytes } of plan.memoryEntries) {
     await zip.addStoredEntry(path, async () => {
       await output.appendBytes(bytes);
       return computeCrc32(bytes);
     });
   }
+  const narration = await zip.addStoredEntry(plan.audioPath, () =>
+    appendNarration(context, plan.audioFormat, plan.timedClips),
+  );
   const crc32ByMediaId: Record<string, number> = {};
   for (const { path, mediaItem } of plan.mediaEntries) {
     const { crc32 } = await zip.addStoredEntry(path, () => appendMediaFile(context, mediaItem));

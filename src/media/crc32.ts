@@ -10,6 +10,8 @@ const X_POWER_8 = X_POWER_0 >>> 8;
 const X_POWER_32 = 0xedb88320;
 
 const WORD_BYTE_LENGTH = 4;
+/** About one frame of work without a JIT. Less would be slower: a timer waits for the next frame. */
+const SLICE_BYTE_LENGTH = CHUNK_BYTE_LENGTH / 2;
 
 /** The CRC register's contribution from each value of the low and the high half of a word. */
 interface WordTables {
@@ -20,14 +22,14 @@ interface WordTables {
 /** Created on first use, to keep it out of the app's start-up. */
 let wordTables: WordTables | undefined;
 
-/** Like updateCrc32, but lets the event loop run between chunks. */
+/** Like updateCrc32, but lets the event loop run between slices. */
 export async function computeCrc32(bytes: Uint8Array, previousCrc32 = 0): Promise<number> {
   let crc32 = previousCrc32;
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_LENGTH) {
+  for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_LENGTH) {
     if (offset > 0) {
       await yieldToEventLoop();
     }
-    crc32 = updateCrc32(bytes.subarray(offset, offset + CHUNK_BYTE_LENGTH), crc32);
+    crc32 = updateCrc32(bytes.subarray(offset, offset + SLICE_BYTE_LENGTH), crc32);
   }
   return crc32;
 }

@@ -1,20 +1,25 @@
 import JSZip from 'jszip';
 
-const MIMETYPE_ENTRY = { path: 'mimetype', text: 'application/epub+zip' };
+import { encodeAscii } from '@/media/bytes';
+
+export interface MemoryEntry {
+  path: string;
+  bytes: Uint8Array;
+}
+
+const MIMETYPE_ENTRY = { path: 'mimetype', bytes: encodeAscii('application/epub+zip') };
 
 /**
- * Returns a complete zip of `mimetype` followed by `textEntries`. Nothing is deflated: text is about
- * 1% of a narrated book, and JSZip would compress it without yielding to the event loop.
+ * Returns a complete, uncompressed zip of `mimetype` followed by `entries`. Keep them small: JSZip
+ * yields with `setImmediate`, a microtask in React Native, so it blocks the event loop throughout.
  */
 export function createTextArchive(
-  textEntries: readonly { path: string; text: string }[],
+  entries: readonly MemoryEntry[],
   modifiedAt: Date,
 ): Promise<Uint8Array> {
   const zip = new JSZip();
-  // Hermes encodes natively; given a string, JSZip would encode it in JavaScript.
-  const encoder = new TextEncoder();
-  for (const { path, text } of [MIMETYPE_ENTRY, ...textEntries]) {
-    zip.file(path, encoder.encode(text), { createFolders: false, date: modifiedAt });
+  for (const { path, bytes } of [MIMETYPE_ENTRY, ...entries]) {
+    zip.file(path, bytes, { createFolders: false, date: modifiedAt });
   }
   return zip.generateAsync({ type: 'uint8array', compression: 'STORE' });
 }

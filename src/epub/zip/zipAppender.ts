@@ -11,12 +11,12 @@ import {
   parseFirstDosDateTime,
 } from './zipRecords';
 
-export interface StoredEntry {
+interface StoredEntry {
   contentRange: ByteRange;
   crc32: number;
 }
 
-export interface ZipAppender {
+interface ZipAppender {
   /** `appendContent` appends the entry's content to the file, and resolves to its CRC-32. */
   addStoredEntry(path: string, appendContent: () => Promise<number>): Promise<StoredEntry>;
   /** Writes the central directory and closes the file. */

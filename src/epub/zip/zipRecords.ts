@@ -12,7 +12,7 @@ const END_RECORD_BYTE_LENGTH = 22;
 const STORED_ENTRY_VERSION = 10;
 const WRITER_VERSION = 20;
 
-export interface EntryHeader {
+interface EntryHeader {
   /** ASCII. */
   path: string;
   dosDateTime: number;
@@ -20,7 +20,7 @@ export interface EntryHeader {
   byteLength: number;
 }
 
-export interface EndRecord {
+interface EndRecord {
   entryCount: number;
   directoryOffset: number;
   directoryByteLength: number;

@@ -11,7 +11,7 @@ function isUnreadableClipError(error: unknown): boolean {
   return error instanceof BuildError && error.failure.reason === 'unreadableClip';
 }
 
-/** The Packer stops at the first such clip; checking all spares the author a build for each. */
+/** The Packer stops at the first such clip; checking all avoids one failed build for each. */
 async function findUnreadableClips(fileSystem: FileSystem, source: BookSource): Promise<Clip[]> {
   const files = { fileSystem, bookDirectory: source.bookDirectory };
   const clips: Clip[] = [];

@@ -21,11 +21,18 @@ export interface BuildJob extends Pick<Services, 'fileSystem' | 'packer'> {
   onProgress(fraction: number): void;
 }
 
-/** Returns why a build of the content with `contentHash` must not be kept, or null. */
-function getCancelReason(job: BuildJob, contentHash: string): CancelReason | null {
+/** The state of the book that a build started from. */
+interface BuildInput {
+  document: BookDocument;
+  contentHash: string;
+}
+
+/** Returns why the build of `input` must not be kept, or null. */
+function getCancelReason(job: BuildJob, input: BuildInput): CancelReason | null {
   const document = job.libraryStore.getState().documents[job.bookId];
   if (!document) return 'deleted';
-  if (getContentHash(document) !== contentHash) return 'edited';
+  const isEdited = document !== input.document && getContentHash(document) !== input.contentHash;
+  if (isEdited) return 'edited';
   return job.abortController.signal.aborted ? 'requested' : null;
 }
 
@@ -41,9 +48,10 @@ function applyBuild(
   return { ...document, mediaItems, detachedClips: [], build };
 }
 
-/** Saves `build`, then removes whichever files lost: the previous ones, or else the new EPUB. */
+/** Saves `build`, then removes the files that it replaced, or the new EPUB when it was not saved. */
 async function commitBuild(
   job: BuildJob,
+  input: BuildInput,
   build: BuildRecord,
   crc32ByMediaId: Record<string, number>,
 ): Promise<BuildResult> {
@@ -51,7 +59,7 @@ async function commitBuild(
   let result: BuildResult = { outcome: 'built', build };
   let previousPaths: string[] = [];
   const saveResult = await updateBook(job.bookId, (document) => {
-    const reason = getCancelReason(job, build.contentHash);
+    const reason = getCancelReason(job, input);
     if (reason) {
       result = { outcome: 'cancelled', reason };
       return document;
@@ -68,19 +76,20 @@ async function packDocument(job: BuildJob, document: BookDocument): Promise<Buil
   const { fileSystem, packer, libraryStore, bookId, abortController } = job;
   const source = { document, bookDirectory: getBookDirectory(fileSystem, bookId) };
   const contentHash = getContentHash(document);
+  const input = { document, contentHash };
   // An edit or a deletion can remove a file that the Packer has yet to read.
   const unsubscribe = libraryStore.subscribe(() => {
-    if (getCancelReason(job, contentHash)) abortController.abort();
+    if (getCancelReason(job, input)) abortController.abort();
   });
   try {
     const { crc32ByMediaId, ...epub } = await storeEpubFile(fileSystem, bookId, (outputPath) =>
       packer.buildEpub(source, outputPath, job.onProgress, abortController.signal),
     );
-    return await commitBuild(job, { ...epub, contentHash }, crc32ByMediaId);
+    return await commitBuild(job, input, { ...epub, contentHash }, crc32ByMediaId);
   } catch (error) {
     // This waits for a deletion in progress, and clears a directory that the build created again.
     await libraryStore.getState().removeUnreferencedFiles(bookId, []);
-    const reason = getCancelReason(job, contentHash);
+    const reason = getCancelReason(job, input);
     if (reason) return { outcome: 'cancelled', reason };
     return await handleBuildError(fileSystem, libraryStore, source, error);
   } finally {
