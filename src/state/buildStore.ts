@@ -12,7 +12,7 @@ import type { LibraryStore } from './libraryStore';
 export type BuildStore = StoreApi<BuildState>;
 
 async function runBuildIfOutdated(job: BuildJob): Promise<BuildResult> {
-  const opened = await job.libraryStore.getState().openBook(job.bookId);
+  const opened = await job.libraryStore.getState().readBook(job.bookId);
   if (opened.outcome === 'failed') return opened;
   const build = getBookStatus(opened.document) === 'built' ? opened.document.build : null;
   if (build && (await hasEpubFile(job.fileSystem, job.bookId, build))) {
@@ -59,8 +59,8 @@ export function createBuildStore(
   async function shareCurrentEpub(bookId: string): Promise<ShareResult> {
     const prepared = await runExclusively(bookId, runBuildIfOutdated);
     if (prepared.outcome !== 'built') return prepared;
-    // Opening waits for any edit that was queued in the meantime.
-    const opened = await libraryStore.getState().openBook(bookId);
+    // Reading waits for any edit that was queued in the meantime.
+    const opened = await libraryStore.getState().readBook(bookId);
     if (opened.outcome === 'failed') return opened;
     if (getBookStatus(opened.document) !== 'built') {
       return { outcome: 'cancelled', reason: 'edited' };

@@ -5,7 +5,13 @@ import type { BookRepository, StoredBook } from '@/storage/bookRepository';
 import { applyEditTime } from './editTime';
 import { createKeyedQueue } from './keyedQueue';
 import { omitBook, putBook, replaceEntry, sortEntries } from './libraryContent';
-import type { BookActions, LibraryContent, OpenResult, SaveResult } from './libraryState';
+import type {
+  BookActions,
+  LibraryContent,
+  OpenResult,
+  ReadResult,
+  SaveResult,
+} from './libraryState';
 
 const STORAGE_FAILURE = { outcome: 'failed', reason: 'storage' } as const;
 
@@ -17,6 +23,7 @@ export function createBookActions(
 ): BookActions {
   const enqueue = createKeyedQueue();
   const deletedBookIds = new Set<string>();
+  const unreportedRestoreIds = new Set<string>();
   let libraryLoad: Promise<void> | undefined;
 
   async function readEntries(): Promise<void> {
@@ -50,14 +57,15 @@ export function createBookActions(
     return getState().entries.some((entry) => entry.id === bookId);
   }
 
-  async function openDocument(bookId: string): Promise<OpenResult> {
+  async function readDocument(bookId: string): Promise<ReadResult> {
     const document = getState().documents[bookId];
-    if (document) return { outcome: 'opened', document, isRestored: false };
+    if (document) return { outcome: 'opened', document };
     if (!hasEntry(bookId)) return { outcome: 'failed', reason: 'missing' };
     try {
       const loaded = await repository.loadBook(bookId);
       setState(putBook(getState(), loaded));
-      return { outcome: 'opened', document: loaded.document, isRestored: loaded.isRestored };
+      if (loaded.isRestored) unreportedRestoreIds.add(bookId);
+      return { outcome: 'opened', document: loaded.document };
     } catch (error) {
       const reason = getFailureReason(error);
       if (reason === 'storage') return STORAGE_FAILURE;
@@ -65,6 +73,12 @@ export function createBookActions(
       setState({ entries: replaceEntry(getState().entries, entry) });
       return { outcome: 'failed', reason };
     }
+  }
+
+  async function openDocument(bookId: string): Promise<OpenResult> {
+    const result = await readDocument(bookId);
+    if (result.outcome === 'failed') return result;
+    return { ...result, isRestored: unreportedRestoreIds.delete(bookId) };
   }
 
   async function publishSave(save: Promise<StoredBook>): Promise<SaveResult> {
@@ -75,7 +89,7 @@ export function createBookActions(
   }
 
   const changeDocument: BookActions['updateBook'] = async (bookId, change) => {
-    const opened = await openDocument(bookId);
+    const opened = await readDocument(bookId);
     if (opened.outcome === 'failed') return opened;
     const changedDocument = change(opened.document);
     if (changedDocument === opened.document) return { outcome: 'saved', document: opened.document };
@@ -86,7 +100,7 @@ export function createBookActions(
   async function removeFiles(bookId: string, localPaths: string[]): Promise<void> {
     // An operation that outlived the deletion may have created the book directory again.
     if (deletedBookIds.has(bookId)) return repository.deleteBook(bookId);
-    const opened = await openDocument(bookId);
+    const opened = await readDocument(bookId);
     if (opened.outcome === 'failed') return;
     await repository.removeUnreferencedFiles(opened.document, localPaths);
   }
@@ -94,6 +108,7 @@ export function createBookActions(
   return {
     loadLibrary,
     openBook: (bookId) => runBookTask(bookId, () => openDocument(bookId)),
+    readBook: (bookId) => runBookTask(bookId, () => readDocument(bookId)),
     updateBook: (bookId, change) => runBookTask(bookId, () => changeDocument(bookId, change)),
 
     createBook(document) {

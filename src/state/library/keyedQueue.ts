@@ -1,4 +1,4 @@
-export type Enqueue = <Result>(key: string, task: () => Promise<Result>) => Promise<Result>;
+type Enqueue = <Result>(key: string, task: () => Promise<Result>) => Promise<Result>;
 
 /** Tasks of one key run one at a time, in order. A rejected task does not stop later ones. */
 export function createKeyedQueue(): Enqueue {

@@ -10,11 +10,12 @@ export interface BookFailure {
   reason: BookFailureReason | 'missing';
 }
 
+export type ReadResult = { outcome: 'opened'; document: BookDocument } | BookFailure;
 /** `isRestored` is true once, when the newest save was damaged and the one before was loaded. */
 export type OpenResult =
   { outcome: 'opened'; document: BookDocument; isRestored: boolean } | BookFailure;
 export type SaveResult = { outcome: 'saved'; document: BookDocument } | BookFailure;
-export type DeleteResult = { outcome: 'deleted' } | { outcome: 'failed'; reason: 'storage' };
+type DeleteResult = { outcome: 'deleted' } | { outcome: 'failed'; reason: 'storage' };
 
 export type MediaRole = 'cover' | 'body';
 export type ImportRefusal = MediaRefusal | Exclude<MediaImportError['reason'], 'storage'>;
@@ -37,7 +38,10 @@ export interface LibraryContent {
 export interface BookActions {
   /** Reads the library once. A call after a failure tries again. */
   loadLibrary(): Promise<void>;
+  /** For screens, which must show `isRestored` to the author. */
   openBook(bookId: string): Promise<OpenResult>;
+  /** Like `openBook`, but leaves a restore for the next `openBook` to report. */
+  readBook(bookId: string): Promise<ReadResult>;
   /** A second call with the same id keeps and returns the stored book. */
   createBook(document: BookDocument): Promise<SaveResult>;
   /** `change` receives the latest document. When it returns that object, nothing is written. */

@@ -71,7 +71,7 @@ export function createMediaActions(fileSystem: FileSystem, books: BookActions): 
   }
 
   const runImport: MediaActions['importMedia'] = async (bookId, pickedPath, role, onProgress) => {
-    const opened = await books.openBook(bookId);
+    const opened = await books.readBook(bookId);
     if (opened.outcome === 'failed') {
       await removeObsoletePath(fileSystem, pickedPath);
       return opened;

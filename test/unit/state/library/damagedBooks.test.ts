@@ -35,7 +35,7 @@ test.each<[string, (text: string) => Uint8Array]>([
   });
 });
 
-test('a restored book has two sound revisions again', async () => {
+test('a restored book has two valid revisions again', async () => {
   const { fileSystem, reopenBook } = await saveTwoRevisions();
   await fileSystem.writeText(NEWEST_PATH, '');
   await reopenBook();
@@ -45,7 +45,18 @@ test('a restored book has two sound revisions again', async () => {
   expect(await reopenBook()).toMatchObject({ document: { book: { author: 'fallback' } } });
 });
 
-test('reports a restore only once', async () => {
+test('reports a restore to the first openBook, even when another action loaded the book', async () => {
+  const { fileSystem, restartLibrary } = await saveTwoRevisions();
+  await fileSystem.writeText(NEWEST_PATH, '');
+  const { openBook, readBook } = (await restartLibrary()).getState();
+
+  await readBook('book');
+
+  const results = [await openBook('book'), await openBook('book')];
+  expect(results).toMatchObject([{ isRestored: true }, { isRestored: false }]);
+});
+
+test('does not report a restore again after a restart', async () => {
   const { fileSystem, reopenBook } = await saveTwoRevisions();
   await fileSystem.writeText(NEWEST_PATH, '');
   await reopenBook();

@@ -95,7 +95,7 @@ test('a double tap on remove removes that item and its file only', async () => {
   expect(listMediaPaths()).toHaveLength(1);
 });
 
-test('deleting the book during an import leaves nothing behind', async () => {
+test('deleting the book during an import leaves no file', async () => {
   const { importBytes, deleteBook, fileSystem } = await startWithBook();
   jest.spyOn(fileSystem, 'createDirectory').mockImplementationOnce(async (path) => {
     await deleteBook('book');
