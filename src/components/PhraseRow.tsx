@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Clip } from '@/domain/book';
+import type { ClipState } from '@/page/recording/protocol';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -18,7 +19,7 @@ const CLIP_STATE_ICONS = {
   unrecorded: { glyph: CircleDashed, color: 'secondaryText' },
 } as const;
 
-export function getClipState(clip: Clip | undefined): keyof typeof CLIP_STATE_ICONS {
+export function getClipState(clip: Clip | undefined): ClipState {
   if (clip === undefined) return 'unrecorded';
   return clip.speechPresence === 'silent' ? 'silent' : 'recorded';
 }
@@ -27,6 +28,8 @@ interface PhraseRowProps {
   /** 1-based position among the spoken phrases. */
   phraseNumber: number;
   clip: Clip | undefined;
+  /** Overrides the state of `clip`, for a phrase finished in a capture that is not saved yet. */
+  clipState?: ClipState;
   isSelected: boolean;
   /** The phrase text. */
   children: ReactNode;
@@ -36,6 +39,7 @@ interface PhraseRowProps {
 export function PhraseRow({
   phraseNumber,
   clip,
+  clipState = getClipState(clip),
   isSelected,
   children,
 }: PhraseRowProps): ReactElement {
@@ -52,7 +56,7 @@ export function PhraseRow({
           {t('common.seconds', { seconds: (clip.durationMs / 1000).toFixed(1) })}
         </AppText>
       )}
-      <Icon {...CLIP_STATE_ICONS[getClipState(clip)]} />
+      <Icon {...CLIP_STATE_ICONS[clipState]} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { UndoState } from '@/domain/recording/machine/recordingState';
 import type { Services } from '@/services/Services';
 import { createPageFiles, type PageFiles } from '@/storage/pageFiles';
 
@@ -19,6 +20,8 @@ export interface AppStores {
   settings: StoreApi<SettingsState>;
   startup: StoreApi<StartupState>;
   toasts: StoreApi<ToastState>;
+  /** Outlives the Recording screen, so that leaving it does not make a retake final. */
+  undoStatesByBookId: Map<string, UndoState>;
 }
 
 export function createAppStores(services: Services): AppStores {
@@ -31,5 +34,6 @@ export function createAppStores(services: Services): AppStores {
     settings: createSettingsStore(services.keyValueStore),
     startup: createStartupStore(services, library),
     toasts: createToastStore(),
+    undoStatesByBookId: new Map(),
   };
 }

@@ -79,6 +79,10 @@ const ListRow = memo(function ListRow({ phrase, phraseNumber }: ListRowProps): R
   const { tapPhrase } = useRecordingActions();
   const isCurrent = useRecordingState((state) => state.currentPhraseId === phrase.id);
   const clip = useRecordingState((state) => state.clipsByPhraseId.get(phrase.id));
+  const isCaptured = useRecordingState(
+    (state) => phraseNumber > state.capturedStartIndex && phraseNumber <= state.capturedEndIndex,
+  );
+  const clipState = isCaptured ? 'recorded' : getClipState(clip);
   const text = phrase.text.trim();
 
   function playPhrase(): void {
@@ -88,10 +92,15 @@ const ListRow = memo(function ListRow({ phrase, phraseNumber }: ListRowProps): R
 
   return (
     <Touchable
-      aria-label={`${phraseNumber}. ${text} ${t(`common.clipState.${getClipState(clip)}`)}`}
+      aria-label={`${phraseNumber}. ${text} ${t(`common.clipState.${clipState}`)}`}
       onPress={playPhrase}
     >
-      <PhraseRow phraseNumber={phraseNumber} clip={clip} isSelected={isCurrent}>
+      <PhraseRow
+        phraseNumber={phraseNumber}
+        clip={clip}
+        clipState={clipState}
+        isSelected={isCurrent}
+      >
         <AppText>{text}</AppText>
       </PhraseRow>
     </Touchable>

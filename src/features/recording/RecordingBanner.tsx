@@ -47,20 +47,31 @@ function useBannerProps(description: NoticeDescription | null): BannerProps | nu
   const isMicrophoneOff = useRecordingState(
     (state) => state.microphoneStatus === 'denied' || state.microphoneStatus === 'blocked',
   );
+  const isSaveFailureNotice = useRecordingState((state) => state.notice?.kind === 'saveFailed');
+  const otherFormatCount = useRecordingState((state) =>
+    state.isCaptureActive ? 0 : state.otherFormatCount,
+  );
 
+  if (description && description.tone !== 'info' && !isSaveFailureNotice) {
+    return { ...description, onDismiss: dismissNotice };
+  }
   if (canRetrySave) {
     const action = { label: t('common.retry'), onPress: retrySave };
     return { tone: 'error', message: t('recording.notice.saveFailed'), action };
   }
-  if (description && description.tone !== 'info')
-    return { ...description, onDismiss: dismissNotice };
   if (isMicrophoneOff) {
     const action = { label: t('recording.microphone.turnOn'), onPress: pressRecord };
     return { tone: 'warning', message: t('recording.microphone.off'), action };
+  }
+  if (otherFormatCount > 0) {
+    return {
+      tone: 'warning',
+      message: t('recording.notice.otherFormat', { count: otherFormatCount }),
+    };
   }
   return null;
 }
 
 const styles = StyleSheet.create({
-  container: { padding: SPACING.lg, paddingBottom: SPACING.xs },
+  container: { padding: SPACING.md },
 });

@@ -21,11 +21,11 @@ export function RecordingProvider({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const libraryStore = useStores().library;
+  const { library: libraryStore, undoStatesByBookId } = useStores();
   const showToast = useShowToast();
   const pageRef = useRef<WebPageHandle>(null);
   const [context] = useState(() => ({
-    store: createRecordingStore({ bookId, libraryStore, services }),
+    store: createRecordingStore({ bookId, libraryStore, services, undoStatesByBookId }),
     pageRef,
   }));
   const { store } = context;

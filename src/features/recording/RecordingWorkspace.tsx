@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Divider } from '@/components/Card';
@@ -16,6 +16,7 @@ import { RecordingBanner } from './RecordingBanner';
 import { Transport } from './transport/Transport';
 
 const LANDSCAPE_PANE_WIDTH = 330;
+const MIN_PAGE_WIDTH = 230;
 
 interface RecordingWorkspaceProps {
   document: BookDocument;
@@ -26,12 +27,13 @@ interface RecordingWorkspaceProps {
 export function RecordingWorkspace({ document, status }: RecordingWorkspaceProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
-  const { hasTwoPanes, isCompact, isShort } = useWindowLayout();
-  const isSideBySide = hasTwoPanes || (isShort && !isCompact);
+  const { hasTwoPanes, isRegular, isShort } = useWindowLayout();
+  const { width } = useWindowDimensions();
+  const isSideBySide = hasTwoPanes || (isShort && width >= LANDSCAPE_PANE_WIDTH + MIN_PAGE_WIDTH);
 
   // A phone rarely has a keyboard, so there the hint takes up room only after a key press.
   const [hasKeyboard, setHasKeyboard] = useState(false);
-  const shouldShowKeyboardHint = hasKeyboard || (!isCompact && !isShort);
+  const shouldShowKeyboardHint = hasKeyboard || isRegular;
 
   return (
     <View style={[styles.workspace, isSideBySide && styles.sideBySide]}>
@@ -65,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   bottomPane: { borderTopWidth: SIZE.border },
   sidePane: {
     width: LANDSCAPE_PANE_WIDTH,
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     borderLeftWidth: SIZE.border,
   },
   widePane: { width: SIZE.sidePane },

@@ -31,6 +31,7 @@ export function describeNotice(t: TFunction, notice: RecordingNotice): NoticeDes
         message: t('recording.notice.finished', { count: notice.unrecordedCount }),
       };
     case 'captureRecovered':
+    case 'redone':
     case 'undone':
       return {
         tone: 'info',
@@ -42,7 +43,6 @@ export function describeNotice(t: TFunction, notice: RecordingNotice): NoticeDes
     case 'playbackFailed':
       return { tone: 'warning', message: t(`recording.notice.${notice.kind}`) };
     case 'captureUnreadable':
-    case 'formatMismatch':
     case 'saveFailed':
     case 'undoFailed':
       return { tone: 'error', message: t(`recording.notice.${notice.kind}`) };

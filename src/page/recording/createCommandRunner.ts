@@ -1,28 +1,15 @@
-import {
-  addFlag,
-  markCurrent,
-  preparePhraseElements,
-  removeFlags,
-  unmarkCurrent,
-} from './phraseElements';
-import {
-  DARK_CLASS,
-  LOCKED_CLASS,
-  SILENT_FLAG,
-  UNRECORDED_FLAG,
-  type PageCommand,
-} from './protocol';
+import { markCurrent, setClipState, unmarkCurrent } from './phraseElements';
+import { DARK_CLASS, LOCKED_CLASS, type PageCommand } from './protocol';
 import { revealPhrases } from './revealPhrases';
 
 /** Returns the function that applies the screen's commands to the page. */
-export function createCommandRunner(): (command: PageCommand) => void {
-  const elementsByIndex = preparePhraseElements();
+export function createCommandRunner(phraseElements: Element[]): (command: PageCommand) => void {
   const rootClasses = document.documentElement.classList;
   let currentElement: Element | undefined;
   let nextElement: Element | undefined;
 
   function revealCurrent(isAnimated: boolean): void {
-    if (currentElement && nextElement) revealPhrases(currentElement, nextElement, isAnimated);
+    if (currentElement) revealPhrases(currentElement, nextElement ?? currentElement, isAnimated);
   }
 
   window.addEventListener('resize', () => revealCurrent(false));
@@ -33,24 +20,22 @@ export function createCommandRunner(): (command: PageCommand) => void {
     switch (command.type) {
       case 'setCurrent': {
         const previousElement = currentElement;
-        currentElement = elementsByIndex.get(command.phraseIndex);
-        nextElement = elementsByIndex.get(command.nextPhraseIndex);
+        currentElement = phraseElements[command.index];
+        nextElement = phraseElements[command.index + 1];
         // Measuring before the class change avoids a forced style recalculation.
         revealCurrent(previousElement !== undefined);
         unmarkCurrent(previousElement);
         markCurrent(currentElement, command.isHighlighted);
         break;
       }
-      case 'setFlags':
-        elementsByIndex.forEach(removeFlags);
-        command.unrecordedIndexes.forEach((index) =>
-          addFlag(elementsByIndex.get(index), UNRECORDED_FLAG),
+      case 'setClipStates':
+        command.clipStates.forEach((clipState, index) =>
+          setClipState(phraseElements[index], clipState),
         );
-        command.silentIndexes.forEach((index) => addFlag(elementsByIndex.get(index), SILENT_FLAG));
         break;
       case 'markRecorded':
-        for (let index = command.firstIndex; index <= command.lastIndex; index++) {
-          removeFlags(elementsByIndex.get(index));
+        for (const element of phraseElements.slice(command.startIndex, command.endIndex)) {
+          setClipState(element, 'recorded');
         }
         break;
       case 'setAppearance':

@@ -1,7 +1,8 @@
 /** The Recording page: it draws what the screen commands, and posts taps and key presses. */
-import { parsePhraseIndex, PHRASE_CLASS } from '@/page/markupNames';
+import { PHRASE_CLASS } from '@/page/markupNames';
 
 import { createCommandRunner } from './createCommandRunner';
+import { preparePhraseElements } from './phraseElements';
 import { COMMAND_FUNCTION_NAME, VIDEO_TILE_CLASS, type PageMessage } from './protocol';
 import { replaceMissingPictures } from './replaceMissingPictures';
 
@@ -9,6 +10,8 @@ declare const ReactNativeWebView: { postMessage(data: string): void };
 
 /** Keys whose default action would scroll the page, move the focus or click the video tile. */
 const CODES_WITH_DEFAULT_ACTION = ['Space', 'Tab', 'Enter', 'NumpadEnter'];
+
+const phraseElements = preparePhraseElements();
 
 function postPageMessage(message: PageMessage): void {
   ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -18,7 +21,7 @@ function handleClick({ target }: MouseEvent): void {
   if (!(target instanceof Element)) return;
   const phraseElement = target.closest(`.${PHRASE_CLASS}`);
   if (phraseElement) {
-    postPageMessage({ type: 'phraseTap', phraseIndex: parsePhraseIndex(phraseElement.id) });
+    postPageMessage({ type: 'phraseTap', index: phraseElements.indexOf(phraseElement) });
   } else if (target.closest(`.${VIDEO_TILE_CLASS}`)) {
     postPageMessage({ type: 'videoTap' });
   }
@@ -32,7 +35,7 @@ function handleKeyDown(event: KeyboardEvent): void {
 }
 
 replaceMissingPictures();
-Object.assign(window, { [COMMAND_FUNCTION_NAME]: createCommandRunner() });
+Object.assign(window, { [COMMAND_FUNCTION_NAME]: createCommandRunner(phraseElements) });
 document.addEventListener('click', handleClick);
 document.addEventListener('keydown', handleKeyDown);
 postPageMessage({ type: 'ready' });

@@ -1,33 +1,32 @@
-import { HIGHLIGHT_CLASS, parsePhraseIndex, PHRASE_CLASS } from '@/page/markupNames';
+import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
 
-import { CURSOR_CLASS, SILENT_FLAG, UNRECORDED_FLAG } from './protocol';
+import { CURSOR_CLASS, SILENT_FLAG, UNRECORDED_FLAG, type ClipState } from './protocol';
+
+const FLAGS_BY_CLIP_STATE = { recorded: null, silent: SILENT_FLAG, unrecorded: UNRECORDED_FLAG };
 
 function getTextWithoutReadings(node: Node): string {
   if (node.nodeType === Node.TEXT_NODE) return node.textContent ?? '';
-  if (node.nodeName === 'RT' || node.nodeName === 'RP') return '';
+  if (node.nodeName === 'RT') return '';
   return Array.from(node.childNodes, getTextWithoutReadings).join('');
 }
 
-/** Makes each phrase a button for screen readers, and returns the elements by phrase index. */
-export function preparePhraseElements(): Map<number, Element> {
-  const elementsByIndex = new Map<number, Element>();
-  document.querySelectorAll(`.${PHRASE_CLASS}`).forEach((element) => {
+/** Makes each spoken phrase a button for screen readers, and returns the elements in order. */
+export function preparePhraseElements(): Element[] {
+  const elements = Array.from(document.querySelectorAll(`.${PHRASE_CLASS}`));
+  for (const element of elements) {
     element.setAttribute('role', 'button');
     element.setAttribute('aria-label', getTextWithoutReadings(element));
-    elementsByIndex.set(parsePhraseIndex(element.id), element);
-  });
-  return elementsByIndex;
+  }
+  return elements;
 }
 
-export function addFlag(element: Element | undefined, flag: string): void {
-  element?.classList.add(flag);
-  element?.setAttribute('aria-describedby', flag);
-}
-
-export function removeFlags(element: Element | undefined): void {
-  if (!element?.hasAttribute('aria-describedby')) return;
-  element.classList.remove(UNRECORDED_FLAG, SILENT_FLAG);
-  element.removeAttribute('aria-describedby');
+export function setClipState(element: Element | undefined, clipState: ClipState): void {
+  const flag = FLAGS_BY_CLIP_STATE[clipState];
+  if (element === undefined || element.getAttribute('aria-describedby') === flag) return;
+  element.classList.toggle(UNRECORDED_FLAG, flag === UNRECORDED_FLAG);
+  element.classList.toggle(SILENT_FLAG, flag === SILENT_FLAG);
+  if (flag === null) element.removeAttribute('aria-describedby');
+  else element.setAttribute('aria-describedby', flag);
 }
 
 export function markCurrent(element: Element | undefined, isHighlighted: boolean): void {

@@ -1,16 +1,18 @@
-/** The contract between the Recording screen and its page. An index is a `Phrase.index`. */
+/** The contract between the Recording screen and its page. An index counts spoken phrases from 0. */
+
+export type ClipState = 'recorded' | 'silent' | 'unrecorded';
 
 export type PageCommand =
-  | { type: 'setCurrent'; phraseIndex: number; nextPhraseIndex: number; isHighlighted: boolean }
-  | { type: 'setFlags'; unrecordedIndexes: number[]; silentIndexes: number[] }
-  /** Removes the flags of the phrases that the running capture has finished. Both ends included. */
-  | { type: 'markRecorded'; firstIndex: number; lastIndex: number }
+  | { type: 'setCurrent'; index: number; isHighlighted: boolean }
+  | { type: 'setClipStates'; clipStates: ClipState[] }
+  /** For the phrases that the running capture has finished. `endIndex` is excluded. */
+  | { type: 'markRecorded'; startIndex: number; endIndex: number }
   | { type: 'setAppearance'; textSize: number; isDark: boolean }
   | { type: 'setLocked'; isLocked: boolean };
 
 export type PageMessage =
   | { type: 'ready' }
-  | { type: 'phraseTap'; phraseIndex: number }
+  | { type: 'phraseTap'; index: number }
   | { type: 'videoTap' }
   | { type: 'key'; code: string; isRepeat: boolean };
 

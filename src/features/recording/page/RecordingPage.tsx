@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocalPage } from '@/components/LocalPage';
-import type { BookDocument, Phrase } from '@/domain/book';
+import type { BookDocument } from '@/domain/book';
+import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 import { useRecordingContext } from '@/features/recording/RecordingContext';
 import { useColors } from '@/theme/useTheme';
 
@@ -26,6 +27,8 @@ export function RecordingPage({ document, onKeyPress }: RecordingPageProps): Rea
   const [loadCount, setLoadCount] = useState(0);
   const [isVideoVisible, setIsVideoVisible] = useState(false);
   const isUncovered = usePageFocus(loadCount);
+  const spokenPhrases = useMemo(() => getSpokenPhrases(document), [document]);
+  usePageCommands(spokenPhrases, loadCount);
   const video = document.mediaItems.find((mediaItem) => mediaItem.kind === 'video');
 
   function handleMessage(data: string): void {
@@ -38,7 +41,7 @@ export function RecordingPage({ document, onKeyPress }: RecordingPageProps): Rea
       recording.pressKey(message);
       onKeyPress();
     } else if (message.type === 'phraseTap') {
-      const phrase = document.phrases[message.phraseIndex];
+      const phrase = spokenPhrases[message.index];
       if (phrase) recording.tapPhrase(phrase.id);
     } else if (message.type === 'videoTap' && !recording.isCaptureActive) {
       recording.pressStop();
@@ -55,7 +58,6 @@ export function RecordingPage({ document, onKeyPress }: RecordingPageProps): Rea
         accessibilityLabel={t('recording.page')}
         onMessage={handleMessage}
       />
-      <PageCommands phrases={document.phrases} loadCount={loadCount} />
       {video && (
         <VideoSheet
           bookId={document.book.id}
@@ -66,10 +68,4 @@ export function RecordingPage({ document, onKeyPress }: RecordingPageProps): Rea
       )}
     </>
   );
-}
-
-/** A component of its own, so that a press does not re-render the web view. */
-function PageCommands({ phrases, loadCount }: { phrases: Phrase[]; loadCount: number }): null {
-  usePageCommands(phrases, loadCount);
-  return null;
 }

@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import type { MediaItem } from '@/domain/book';
 import { useServices } from '@/state/AppContext';
 import { getBookFileUrl } from '@/storage/bookFileUrl';
-import { RADIUS, SIZE } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
@@ -30,8 +30,9 @@ export function VideoSheet({ bookId, video, isVisible, onClose }: VideoSheetProp
   useAnnouncement(hasFailed ? t('recording.video.reload') : null);
 
   const label = video.description || t('recording.video.label');
+  const frameWidth = Math.min(window.width, SIZE.contentWidth) - 2 * SPACING.section;
   const height = Math.min(
-    (Math.min(window.width, SIZE.contentWidth) * video.height) / video.width,
+    (frameWidth * video.height) / video.width,
     window.height * MAX_WINDOW_HEIGHT_FRACTION,
   );
 

@@ -4,7 +4,7 @@ import type { PageMessage } from '@/page/recording/protocol';
 
 const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
-  z.object({ type: z.literal('phraseTap'), phraseIndex: z.int().nonnegative() }),
+  z.object({ type: z.literal('phraseTap'), index: z.int().nonnegative() }),
   z.object({ type: z.literal('videoTap') }),
   z.object({ type: z.literal('key'), code: z.string(), isRepeat: z.boolean() }),
 ]);

@@ -41,8 +41,8 @@ body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none
   align-items: center;
   justify-content: center;
   gap: 8px;
-  width: 280px;
-  height: 160px;
+  width: 350px;
+  height: 180px;
   max-width: 100%;
   margin: auto;
   padding: 16px;

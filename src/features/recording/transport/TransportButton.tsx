@@ -36,7 +36,7 @@ export const TransportButton = memo(function TransportButton({
 }: TransportButtonProps): ReactElement {
   const backgroundColor = useColors()[fill];
   const { pageRef } = useRecordingContext();
-  const { isCompact, isNarrow, isShort } = useWindowLayout();
+  const { isNarrow, isRegular, isShort } = useWindowLayout();
   const diameters = isNarrow || isShort ? SMALL_DIAMETERS : REGULAR_DIAMETERS;
   const isRecord = fill === 'danger';
   const diameter = isRecord ? diameters.record : diameters.other;
@@ -70,11 +70,7 @@ export const TransportButton = memo(function TransportButton({
         </View>
       </View>
       <View style={styles.label}>
-        <AppText
-          variant="controlLabel"
-          maxScale={isCompact || isShort ? 1 : BAR_FONT_SCALE}
-          numberOfLines={1}
-        >
+        <AppText variant="controlLabel" maxScale={isRegular ? BAR_FONT_SCALE : 1} numberOfLines={1}>
           {label}
         </AppText>
       </View>

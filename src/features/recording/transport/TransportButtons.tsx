@@ -29,6 +29,7 @@ export function TransportButtons(): ReactElement {
       canStop: state.canStop,
       canPlay: state.canPlay,
       canRestartPhrase: state.canRestartPhrase,
+      isUndone: state.isUndone,
       canUndo: state.canUndo,
       canSelectUnrecorded: state.canSelectUnrecorded,
     })),
@@ -50,7 +51,7 @@ export function TransportButtons(): ReactElement {
       ) : (
         <TransportButton
           key="undo"
-          label={t('undo')}
+          label={t(view.isUndone ? 'redo' : 'undo')}
           icon={Undo2}
           isEnabled={view.canUndo}
           onPress={actions.undoCapture}
