@@ -1,9 +1,14 @@
-import { Children, type ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useFontScale } from '@/state/AppContext';
 import type { ColorName } from '@/theme/colors';
-import { getTextStyle, hasJapaneseGlyphs, type TextVariant } from '@/theme/typography';
+import {
+  getTextStyle,
+  hasJapaneseGlyphs,
+  splitScriptRuns,
+  type TextVariant,
+} from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -13,7 +18,15 @@ interface AppTextProps extends TextProps {
   maxScale?: number;
 }
 
-/** Text in a theme role. The typeface follows the script of its direct string children. */
+function splitChild(child: ReactNode): ReactNode[] {
+  return typeof child === 'string' ? splitScriptRuns(child) : [child];
+}
+
+function isJapaneseRun(run: ReactNode): boolean {
+  return typeof run === 'string' && hasJapaneseGlyphs(run);
+}
+
+/** Text in a theme role. React Native has no font fallback list, so each script gets its own run. */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -24,17 +37,27 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const fontScale = Math.min(useFontScale(), maxScale);
-  const isJapanese = Children.toArray(children).some(
-    (child) => typeof child === 'string' && hasJapaneseGlyphs(child),
-  );
+  const runs = Children.toArray(children).flatMap(splitChild);
+  const isAllJapanese = runs.every(isJapaneseRun);
+
+  function renderRun(run: ReactNode, index: number): ReactNode {
+    if (!isJapaneseRun(run)) return run;
+    const { fontFamily } = getTextStyle(variant, true, fontScale);
+    return (
+      <Text key={index} style={{ fontFamily }}>
+        {run}
+      </Text>
+    );
+  }
+
   return (
     <Text
       // getTextStyle has applied the system text size already.
       allowFontScaling={false}
-      style={[getTextStyle(variant, isJapanese, fontScale), { color: colors[color] }, style]}
+      style={[getTextStyle(variant, isAllJapanese, fontScale), { color: colors[color] }, style]}
       {...textProps}
     >
-      {children}
+      {isAllJapanese ? children : runs.map(renderRun)}
     </Text>
   );
 }

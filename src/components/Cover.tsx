@@ -13,15 +13,17 @@ import { AppText } from './AppText';
 const FIRST_LETTER_OR_DIGIT = /[\p{L}\p{N}]\p{M}*/u;
 const MAX_TITLE_LINE_COUNT = 5;
 
-export const THUMBNAIL_SHAPE = { width: 52, height: 76, borderRadius: RADIUS.thumbnail };
-const LARGE_SHAPE = { width: 106, height: 156, borderRadius: RADIUS.cover };
+export const COVER_SHAPES = {
+  thumbnail: { width: 52, height: 76, borderRadius: RADIUS.thumbnail },
+  large: { width: 106, height: 156, borderRadius: RADIUS.cover },
+};
 
 interface CoverProps {
   bookId: string;
   title: string;
   /** The cover picture's localPath. */
   coverPath: string | null;
-  size: 'thumbnail' | 'large';
+  size: keyof typeof COVER_SHAPES;
 }
 
 /** The cover picture, or a generated cover when there is none or it cannot be loaded. */
@@ -30,7 +32,7 @@ export function Cover({ bookId, title, coverPath, size }: CoverProps): ReactElem
   const { fileSystem } = useServices();
   const [failedPath, setFailedPath] = useState<string | null>(null);
   return (
-    <View aria-hidden style={[styles.cover, styles[size]]}>
+    <View aria-hidden style={[styles.cover, COVER_SHAPES[size]]}>
       {coverPath !== null && coverPath !== failedPath ? (
         <Image
           source={{ uri: getBookFileUrl(fileSystem, bookId, coverPath) }}
@@ -84,8 +86,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.track,
   },
-  thumbnail: THUMBNAIL_SHAPE,
-  large: LARGE_SHAPE,
   title: { paddingHorizontal: SPACING.md, textAlign: 'center' },
   stroke: { width: '42%', height: SPACING.xs, borderRadius: RADIUS.pill },
 }));

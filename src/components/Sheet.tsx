@@ -33,9 +33,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const { isCompact, isShort } = useWindowLayout();
+  const { isRegular: isCentered } = useWindowLayout();
   const { translateY, panHandlers } = useSheetDrag(modalProps.isVisible, modalProps.onClose);
-  const isCentered = !isCompact && !isShort;
   const isDocked = useIsAndroid() && !isCentered;
 
   const edgeMargin = isDocked ? 0 : SPACING.md;

@@ -13,6 +13,8 @@ export interface WindowLayout {
   isCompact: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** Neither compact nor short: a tablet-sized window. */
+  isRegular: boolean;
   hasTwoPanes: boolean;
   sideMargin: number;
 }
@@ -21,11 +23,13 @@ export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const isCompact = width < COMPACT_WIDTH;
   const isShort = height < SHORT_HEIGHT;
+  const isRegular = !isCompact && !isShort;
   return {
     isNarrow: width < NARROW_WIDTH,
     isCompact,
     isShort,
+    isRegular,
     hasTwoPanes: width >= TWO_PANE_WIDTH && !isShort,
-    sideMargin: isCompact || isShort ? COMPACT_SIDE_MARGIN : REGULAR_SIDE_MARGIN,
+    sideMargin: isRegular ? REGULAR_SIDE_MARGIN : COMPACT_SIDE_MARGIN,
   };
 }

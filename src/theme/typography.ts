@@ -48,8 +48,15 @@ const MAX_FONT_SCALE = 2;
 /** The scale limit for text in bars and toolbars, whose controls share one row. */
 export const BAR_FONT_SCALE = 1.25;
 
-/** CJK punctuation, kana, full-width forms and kanji. */
-const JAPANESE_GLYPH = /[\u3000-\u30FF\uFF00-\uFFEF\p{Script=Han}]/u;
+/** The dash and reference mark of Japanese prose, CJK punctuation, kana, full-width forms, kanji. */
+const JAPANESE_CLASS = String.raw`[―※\u3000-\u30FF\uFF00-\uFFEF\p{Script=Han}]`;
+const JAPANESE_GLYPH = new RegExp(JAPANESE_CLASS, 'u');
+const JAPANESE_RUN = new RegExp(String.raw`((?:${JAPANESE_CLASS}[\p{M} …]*)+)`, 'u');
+
+/** Splits `text` into alternating Japanese and other runs. */
+export function splitScriptRuns(text: string): string[] {
+  return text.split(JAPANESE_RUN).filter((run) => run !== '');
+}
 
 export function hasJapaneseGlyphs(text: string): boolean {
   return JAPANESE_GLYPH.test(text);

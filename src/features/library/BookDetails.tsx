@@ -6,17 +6,18 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Cover, THUMBNAIL_SHAPE } from '@/components/Cover';
+import { Cover, COVER_SHAPES } from '@/components/Cover';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import type { StatusTone } from '@/components/statusTones';
 import type { BookStatus } from '@/domain/book';
 import { formatDuration } from '@/i18n/formatters';
+import { useWindowLayout } from '@/responsive/useWindowLayout';
 import type { BookSummary, LibraryEntry } from '@/storage/bookSummary';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
-const PROGRESS_BAR_WIDTH = 44;
+const PROGRESS_BAR_WIDTH = 36;
 
 const STATUS_TONES: Record<BookStatus, StatusTone> = {
   draft: 'neutral',
@@ -48,6 +49,7 @@ export function getEntryLabel(t: TFunction, entry: LibraryEntry): string {
 export function BookDetails({ entry }: { entry: LibraryEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const coverSize = useWindowLayout().isRegular ? 'large' : 'thumbnail';
   const title = getEntryTitle(t, entry);
   const subtitle = entry.isReadable
     ? entry.summary.author
@@ -59,10 +61,10 @@ export function BookDetails({ entry }: { entry: LibraryEntry }): ReactElement {
           bookId={entry.id}
           title={title}
           coverPath={entry.summary.coverPath}
-          size="thumbnail"
+          size={coverSize}
         />
       ) : (
-        <View style={styles.unreadableCover}>
+        <View style={[styles.unreadableCover, COVER_SHAPES[coverSize]]}>
           <Icon glyph={FileExclamationPoint} color="errorText" size="large" />
         </View>
       )}
@@ -93,25 +95,26 @@ function StatusLine({ summary }: { summary: BookSummary }): ReactElement {
   return (
     <View style={styles.statusLine}>
       <Badge label={t(`library.status.${status}`)} tone={STATUS_TONES[status]} />
-      {!isComplete && (
-        <ProgressBar
-          label={t('common.recordingProgress')}
-          fraction={recordedPhraseCount / Math.max(1, spokenPhraseCount)}
-          style={styles.progress}
-        />
-      )}
-      <AppText variant="count" color="secondaryText">
-        {isComplete
-          ? `${t('common.phraseCount', { count: spokenPhraseCount })} · ${formatDuration(durationMs)}`
-          : `${recordedPhraseCount} / ${spokenPhraseCount}`}
-      </AppText>
+      <View style={styles.figures}>
+        {!isComplete && (
+          <ProgressBar
+            label={t('common.recordingProgress')}
+            fraction={recordedPhraseCount / Math.max(1, spokenPhraseCount)}
+            style={styles.progress}
+          />
+        )}
+        <AppText variant="count" color="secondaryText" style={styles.count}>
+          {isComplete
+            ? `${t('common.phraseCount', { count: spokenPhraseCount })} · ${formatDuration(durationMs)}`
+            : `${recordedPhraseCount} / ${spokenPhraseCount}`}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   unreadableCover: {
-    ...THUMBNAIL_SHAPE,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.track,
@@ -125,5 +128,7 @@ const useStyles = createStylesHook((colors) => ({
     rowGap: SPACING.xs,
     marginTop: SPACING.xs,
   },
-  progress: { flexGrow: 1, flexBasis: PROGRESS_BAR_WIDTH / 2, maxWidth: PROGRESS_BAR_WIDTH },
+  figures: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  progress: { width: PROGRESS_BAR_WIDTH },
+  count: { flexShrink: 1 },
 }));
