@@ -11,6 +11,8 @@ registerAacEncoder();
 
 export interface AdtsWriter {
   writeSamples(samples: Float32Array): void;
+  /** Resolves once the encoder has accepted every sample written so far. */
+  waitForEncoder(): Promise<void>;
   /** Flushes the encoder. Rejects with the first encoding or append error. */
   close(): Promise<void>;
 }
@@ -56,6 +58,7 @@ export function createAdtsWriter(
       // Like a phone's recorder, it has no error callback; close() rethrows the error.
       lastTask.catch(() => undefined);
     },
+    waitForEncoder: () => lastTask,
     async close() {
       try {
         await lastTask;

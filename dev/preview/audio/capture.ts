@@ -1,3 +1,4 @@
+import { SAMPLES_PER_PACKET } from '@/media/audio/aac';
 import type { CaptureListener } from '@/services/audio';
 
 import { createAdtsWriter, ENCODER_DELAY_SAMPLE_COUNT } from './adtsWriter';
@@ -5,6 +6,8 @@ import { openMicrophone } from './microphone';
 
 const SAMPLE_RATE = 44_100;
 const MIN_LEVEL_DB = -160;
+/** The encoder loads on its first input. Silence that fills its queue makes it load before speech. */
+const WARM_UP_PACKET_COUNT = 4;
 
 export interface Capture {
   /** Discards all further input and reports the loss, as a phone does during a call. */
@@ -23,7 +26,11 @@ export async function openCapture(
   appendBytes: (bytes: Uint8Array) => Promise<void>,
 ): Promise<Capture> {
   const writer = createAdtsWriter(SAMPLE_RATE, appendBytes);
-  let fileSampleCount = ENCODER_DELAY_SAMPLE_COUNT;
+  for (let index = 0; index < WARM_UP_PACKET_COUNT; index++) {
+    writer.writeSamples(new Float32Array(SAMPLES_PER_PACKET));
+  }
+  await writer.waitForEncoder();
+  let fileSampleCount = ENCODER_DELAY_SAMPLE_COUNT + WARM_UP_PACKET_COUNT * SAMPLES_PER_PACKET;
   let hasInput = true;
 
   function loseInput(): void {
