@@ -8,7 +8,7 @@ import type { PageFile, PageRenderer } from '@/storage/pageFiles';
 import { ErrorView } from './ErrorView';
 import { LoadingView } from './LoadingView';
 
-interface LocalPageProps extends Omit<WebPageViewProps, 'url' | 'onLoadError'> {
+export interface LocalPageProps extends Omit<WebPageViewProps, 'url' | 'onLoadError'> {
   /** A new function writes and loads a new page, so it must be memoised. */
   renderHtml: PageRenderer;
 }

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { AppBar } from '@/components/AppBar';
 import { BarButton } from '@/components/BarButton';
 import { BookLoader } from '@/components/BookLoader';
+import { LocalPage } from '@/components/LocalPage';
 import { Screen } from '@/components/Screen';
 import type { BookDocument } from '@/domain/book';
 import { BuildSheet } from '@/features/build/BuildSheet';
 import { useBuildFlow } from '@/features/build/useBuildFlow';
 import { useShareIcon } from '@/features/build/useShareIcon';
-import { BookPreview } from '@/features/preview/BookPreview';
-import { usePreviewPlayback } from '@/features/preview/usePreviewPlayback';
+import { PageThemeControl } from '@/features/preview/PageThemeControl';
+import { usePreviewPage } from '@/features/preview/usePreviewPage';
+import { useWindowLayout } from '@/responsive/useWindowLayout';
 import type { ScreenProps } from '@/routes';
 
 export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactElement {
@@ -32,7 +34,11 @@ function LoadedPreview({
   const { t } = useTranslation();
   const shareIcon = useShareIcon();
   const buildFlow = useBuildFlow(document);
-  const { pageRef, pausePlayback } = usePreviewPlayback();
+  const { isShort } = useWindowLayout();
+  const { pageProps, themeName, applyTheme, pausePlayback } = usePreviewPage(document.book.id);
+  const themeControl = (
+    <PageThemeControl isInBar={isShort} value={themeName} onChange={applyTheme} />
+  );
 
   function showReadingApps(): void {
     pausePlayback();
@@ -47,6 +53,7 @@ function LoadedPreview({
   return (
     <Screen>
       <AppBar title={t('build.preview')} onBack={onBack}>
+        {isShort && themeControl}
         <BarButton
           label={t('build.readingApps.heading')}
           icon={CircleQuestionMark}
@@ -61,7 +68,8 @@ function LoadedPreview({
           onPress={shareBook}
         />
       </AppBar>
-      <BookPreview bookId={document.book.id} pageRef={pageRef} />
+      {!isShort && themeControl}
+      <LocalPage {...pageProps} />
       <BuildSheet document={document} flow={buildFlow} />
     </Screen>
   );

@@ -12,13 +12,13 @@ interface ProblemDescription {
   heading: string;
   message: string;
   /** False when the author must change the book first. */
-  canRetry: boolean;
+  isRetryable: boolean;
 }
 
 function describeProblem(t: TFunction, problem: BuildProblem): ProblemDescription {
   if (problem.outcome === 'incomplete') {
     const heading = t('recording.status.remaining', { count: problem.unrecordedPhraseCount });
-    return { heading, message: t('build.problem.incomplete'), canRetry: false };
+    return { heading, message: t('build.problem.incomplete'), isRetryable: false };
   }
   const heading = t('build.problem.heading');
   switch (problem.reason) {
@@ -26,27 +26,27 @@ function describeProblem(t: TFunction, problem: BuildProblem): ProblemDescriptio
       return {
         heading: t('build.problem.storage'),
         message: t('build.problem.nothingLost'),
-        canRetry: true,
+        isRetryable: true,
       };
     case 'shareSheet':
       return {
         heading: t('build.problem.shareSheet'),
         message: t('build.problem.nothingLost'),
-        canRetry: true,
+        isRetryable: true,
       };
     case 'unreadableClip':
       return {
         heading,
         message: t('build.problem.unreadableClip', { count: problem.phraseIds.length }),
-        canRetry: false,
+        isRetryable: false,
       };
     case 'missingMedia':
     case 'tooLarge':
-      return { heading, message: t(`build.problem.${problem.reason}`), canRetry: false };
+      return { heading, message: t(`build.problem.${problem.reason}`), isRetryable: false };
     case 'damaged':
     case 'missing':
     case 'newerVersion':
-      return { heading, message: t('common.openFailed.message'), canRetry: true };
+      return { heading, message: t('common.openFailed.message'), isRetryable: true };
   }
 }
 
@@ -58,8 +58,8 @@ interface BuildFailedProps {
 
 export function BuildFailed({ problem, onRetry, onClose }: BuildFailedProps): ReactElement {
   const { t } = useTranslation();
-  const { heading, message, canRetry } = describeProblem(t, problem);
-  const action = canRetry
+  const { heading, message, isRetryable } = describeProblem(t, problem);
+  const action = isRetryable
     ? { label: t('common.retry'), onPress: onRetry }
     : { label: t('build.backToBook'), onPress: onClose };
   useAnnouncement(heading);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,25 +6,33 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { MessagePanel } from '@/components/MessagePanel';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useKeepAwake } from '@/components/useKeepAwake';
 import type { BookDocument } from '@/domain/book';
 import { useStores } from '@/state/AppContext';
 import { SPACING } from '@/theme/metrics';
 
 import { BuildCover } from './BuildCover';
 
-export function BuildProgress({ document }: { document: BookDocument }): ReactElement {
+interface BuildProgressProps {
+  document: BookDocument;
+  onCancel(): void;
+}
+
+export function BuildProgress({ document, onCancel }: BuildProgressProps): ReactElement {
   const { t } = useTranslation();
-  const bookId = document.book.id;
-  const { progressByBookId, cancelBuild } = useStore(useStores().build);
-  const fraction = progressByBookId[bookId] ?? 0;
+  useKeepAwake(true);
+
+  // The last value stays on screen while the sheet slides out after a cancellation.
+  const progress = useStore(useStores().build, (state) => state.progressByBookId[document.book.id]);
+  const [fraction, setFraction] = useState(0);
+  if (progress !== undefined && progress !== fraction) setFraction(progress);
+
   return (
     <>
       <BuildCover document={document} isFinished={false} />
       <MessagePanel
         heading={t('build.building')}
-        actions={[
-          { label: t('common.cancel'), variant: 'secondary', onPress: () => cancelBuild(bookId) },
-        ]}
+        actions={[{ label: t('common.cancel'), variant: 'secondary', onPress: onCancel }]}
       >
         <ProgressBar label={t('build.building')} fraction={fraction} style={styles.bar} />
         <AppText aria-hidden variant="count" color="secondaryText" style={styles.percentage}>

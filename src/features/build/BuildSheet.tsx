@@ -29,6 +29,7 @@ export function BuildSheet({ document, flow, onPreview }: BuildSheetProps): Reac
   const shouldOpenPreview = useRef(false);
   const isBuilding = stage?.name === 'building';
 
+  // The second tap of a double tap on Build lands on the backdrop, and must not cancel.
   function closeUnlessBuilding(): void {
     if (!isBuilding) closeModal();
   }
@@ -54,7 +55,7 @@ export function BuildSheet({ document, flow, onPreview }: BuildSheetProps): Reac
       onClose={closeUnlessBuilding}
       onDismissed={handleDismissal}
     >
-      {isBuilding && <BuildProgress document={document} />}
+      {isBuilding && <BuildProgress document={document} onCancel={flow.cancelBuild} />}
       {stage?.name === 'confirmingSilence' && (
         <SilentClipsWarning {...stage} onClose={closeModal} />
       )}

@@ -11,6 +11,7 @@ export interface BuildFlow {
   sheet: ModalSubject<BuildStage>;
   requestBuild(): void;
   requestShare(): void;
+  cancelBuild(): void;
 }
 
 function findSilentPhrases(document: BookDocument): Phrase[] {
@@ -22,7 +23,7 @@ function findSilentPhrases(document: BookDocument): Phrase[] {
 export function useBuildFlow(document: BookDocument): BuildFlow {
   const bookId = document.book.id;
   const buildStore = useStores().build;
-  const { buildBook, prepareEpub, shareBook } = buildStore.getState();
+  const { buildBook, cancelBuild, prepareEpub, shareBook } = buildStore.getState();
   const sheet = useModalSubject<BuildStage>();
 
   /** Opens the sheet only if `operation` starts a build or fails. Returns whether an EPUB is ready. */
@@ -75,5 +76,6 @@ export function useBuildFlow(document: BookDocument): BuildFlow {
     sheet,
     requestBuild: () => confirmSilentClips(runBuild),
     requestShare: () => confirmSilentClips(runShare),
+    cancelBuild: () => cancelBuild(bookId),
   };
 }
