@@ -10,7 +10,7 @@ export function LoadingView(): ReactElement {
   return (
     <ActivityIndicator
       accessible
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors.accentText}
       size="large"
       style={styles.indicator}

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsAndroid } from '@/state/AppContext';
 import { DURATION_MS, OPACITY } from '@/theme/metrics';
-import { useColors } from '@/theme/useTheme';
+import { createStylesHook } from '@/theme/useTheme';
 
 import { useModalQueue } from './useModalQueue';
 
@@ -52,7 +52,7 @@ export function ModalLayer({
   style,
   children,
 }: ModalLayerProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   const isAndroid = useIsAndroid();
   const { width, height } = useWindowDimensions();
   const animation = TRANSITIONS[useReducedMotion() ? 'fade' : transition];
@@ -72,7 +72,10 @@ export function ModalLayer({
     <Modal
       isVisible={shouldPresent}
       aria-label={label}
-      backdropColor={colors.backdrop}
+      // The default backdrop is an unlabelled element for screen readers.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       backdropOpacity={OPACITY.backdrop}
       backdropTransitionInTiming={animation.animationInTiming}
       backdropTransitionOutTiming={animation.animationOutTiming}
@@ -81,7 +84,6 @@ export function ModalLayer({
       statusBarTranslucent
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
       onModalShow={() => onShown?.()}
       style={[styles.layer, style]}
       {...animation}
@@ -92,6 +94,7 @@ export function ModalLayer({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   layer: { margin: 0, alignItems: 'center' },
-});
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));

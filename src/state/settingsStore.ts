@@ -19,19 +19,20 @@ const storedTextSizeSchema = z.coerce
 export interface SettingsState {
   recordTextSize: number;
   loadSettings(): Promise<void>;
-  /** Changes memory only, since a slider calls it for every step. */
-  setRecordTextSize(recordTextSize: number): void;
-  saveSettings(): Promise<void>;
+  /** Applies the size at once. Rejects when it cannot be stored. */
+  setRecordTextSize(recordTextSize: number): Promise<void>;
 }
 
 export function createSettingsStore(keyValueStore: KeyValueStore): StoreApi<SettingsState> {
-  return createStore<SettingsState>()((set, get) => ({
+  return createStore<SettingsState>()((set) => ({
     recordTextSize: DEFAULT_TEXT_SIZE,
     async loadSettings(): Promise<void> {
       const storedValue = await keyValueStore.getItem(TEXT_SIZE_KEY);
       set({ recordTextSize: storedTextSizeSchema.parse(storedValue) });
     },
-    setRecordTextSize: (recordTextSize) => set({ recordTextSize }),
-    saveSettings: () => keyValueStore.setItem(TEXT_SIZE_KEY, String(get().recordTextSize)),
+    setRecordTextSize(recordTextSize): Promise<void> {
+      set({ recordTextSize });
+      return keyValueStore.setItem(TEXT_SIZE_KEY, String(recordTextSize));
+    },
   }));
 }

@@ -31,7 +31,7 @@ export function RecordingBar({ document, status, ...actions }: RecordingBarProps
   const { t } = useTranslation();
   const { isCompact, isNarrow } = useWindowLayout();
   const shareIcon = useShareIcon();
-  const canBuild = useMemo(() => isFullyRecorded(document), [document]);
+  const isBuildable = useMemo(() => isFullyRecorded(document), [document]);
   const isBuilt = status === 'built';
   return (
     <>
@@ -61,9 +61,9 @@ export function RecordingBar({ document, status, ...actions }: RecordingBarProps
         <BookAction
           label={t('build.build')}
           icon={BookCheck}
-          variant={canBuild && !isBuilt ? 'primary' : 'secondary'}
+          variant={isBuildable && !isBuilt ? 'primary' : 'secondary'}
           isIconOnly={isNarrow && isBuilt}
-          isDisabled={!canBuild}
+          isDisabled={!isBuildable}
           onPress={actions.onBuild}
         />
       </AppBar>

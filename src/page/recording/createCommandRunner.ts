@@ -1,10 +1,10 @@
 import { markCurrent, setClipState, unmarkCurrent } from './phraseElements';
-import { DARK_CLASS, LOCKED_CLASS, type PageCommand } from './protocol';
+import { LOCKED_CLASS, type PageCommand } from './protocol';
 import { revealPhrases } from './revealPhrases';
 
 /** Returns the function that applies the screen's commands to the page. */
 export function createCommandRunner(phraseElements: Element[]): (command: PageCommand) => void {
-  const rootClasses = document.documentElement.classList;
+  const root = document.documentElement;
   let currentElement: Element | undefined;
   let nextElement: Element | undefined;
 
@@ -40,11 +40,11 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
         break;
       case 'setAppearance':
         document.body.style.fontSize = `${command.textSize}px`;
-        rootClasses.toggle(DARK_CLASS, command.isDark);
+        root.dataset.scheme = command.scheme;
         revealCurrent(false);
         break;
       case 'setLocked':
-        rootClasses.toggle(LOCKED_CLASS, command.isLocked);
+        root.classList.toggle(LOCKED_CLASS, command.isLocked);
         break;
     }
   };

@@ -7,7 +7,7 @@ export type PageCommand =
   | { type: 'setClipStates'; clipStates: ClipState[] }
   /** For the phrases that the running capture has finished. `endIndex` is excluded. */
   | { type: 'markRecorded'; startIndex: number; endIndex: number }
-  | { type: 'setAppearance'; textSize: number; isDark: boolean }
+  | { type: 'setAppearance'; textSize: number; scheme: 'light' | 'dark' }
   | { type: 'setLocked'; isLocked: boolean };
 
 export type PageMessage =
@@ -20,7 +20,6 @@ export type PageMessage =
 export const COMMAND_FUNCTION_NAME = 'runPageCommand';
 
 export const CURSOR_CLASS = 'has-cursor';
-export const DARK_CLASS = 'is-dark';
 export const LOCKED_CLASS = 'is-locked';
 export const VIDEO_TILE_CLASS = 'video-tile';
 export const MISSING_PICTURE_CLASS = 'missing-picture';

@@ -145,7 +145,6 @@ test('Back during a capture saves the finished phrases', async () => {
 test('the text size survives a restart', async () => {
   const { fileSystem, keyValueStore, unmountApp } = await openRecording();
   fireEvent(screen.getByLabelText('Text size'), 'valueChange', 32);
-  fireEvent(screen.getByLabelText('Text size'), 'slidingComplete', 32);
   await unmountApp();
 
   const app = await renderApp({ fileSystem, keyValueStore });

@@ -1,7 +1,6 @@
 import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
 import {
   CURSOR_CLASS,
-  DARK_CLASS,
   LOCKED_CLASS,
   MISSING_PICTURE_CLASS,
   SILENT_FLAG,
@@ -18,10 +17,14 @@ function declareColors(colors: Colors): string {
   --unrecorded: ${colors.unrecordedText}; --silent: ${colors.warningText}; --cursor: ${colors.selectedRow};`;
 }
 
-/** Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. */
+/**
+ * Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. The page is
+ * hidden until the first setAppearance command, so that it never flashes in the wrong scheme.
+ */
 export const RECORDING_STYLESHEET = `
-html { ${declareColors(light)} }
-html.${DARK_CLASS} { ${declareColors(dark)} }
+html:not([data-scheme]) { visibility: hidden; }
+html[data-scheme=light] { ${declareColors(light)} }
+html[data-scheme=dark] { ${declareColors(dark)} }
 body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
 .${PHRASE_CLASS} { cursor: pointer; }
 .${UNRECORDED_FLAG}:not(.${HIGHLIGHT_CLASS}), .${SILENT_FLAG}:not(.${HIGHLIGHT_CLASS}) {

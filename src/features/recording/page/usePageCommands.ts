@@ -13,7 +13,7 @@ import { getPageCommands } from './getPageCommands';
 export function usePageCommands(spokenPhrases: Phrase[], loadCount: number): void {
   const { store, pageRef } = useRecordingContext();
   const textSize = useStore(useStores().settings, (state) => state.recordTextSize);
-  const isDark = useScheme() === 'dark';
+  const scheme = useScheme();
 
   const sendCommand = useCallback(
     (command: PageCommand) => {
@@ -24,8 +24,8 @@ export function usePageCommands(spokenPhrases: Phrase[], loadCount: number): voi
   );
 
   useEffect(
-    () => sendCommand({ type: 'setAppearance', textSize, isDark }),
-    [sendCommand, textSize, isDark],
+    () => sendCommand({ type: 'setAppearance', textSize, scheme }),
+    [sendCommand, textSize, scheme],
   );
 
   // A direct subscription moves the highlight without waiting for React to render the press.

@@ -17,14 +17,13 @@ export function TextSizeSlider(): ReactElement {
   const colors = useColors();
   const showToast = useShowToast();
   const { pageRef } = useRecordingContext();
-  const { recordTextSize, setRecordTextSize, saveSettings } = useStore(useStores().settings);
+  const { recordTextSize, setRecordTextSize } = useStore(useStores().settings);
   // The native slider holds its own value. Writing it back during a drag makes the thumb jump.
   const [initialTextSize] = useState(recordTextSize);
   const valueText = t('value', { size: recordTextSize });
 
-  function saveTextSize(): void {
-    saveSettings().catch(() => showToast({ message: t('saveFailed') }));
-    pageRef.current?.requestFocus();
+  function changeTextSize(textSize: number): void {
+    setRecordTextSize(textSize).catch(() => showToast({ message: t('saveFailed') }));
   }
 
   return (
@@ -34,6 +33,7 @@ export function TextSizeSlider(): ReactElement {
       </AppText>
       <Slider
         accessibilityLabel={t('label')}
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={MIN_TEXT_SIZE}
         aria-valuemax={MAX_TEXT_SIZE}
         aria-valuenow={recordTextSize}
@@ -45,8 +45,8 @@ export function TextSizeSlider(): ReactElement {
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.accent}
-        onValueChange={setRecordTextSize}
-        onSlidingComplete={saveTextSize}
+        onValueChange={changeTextSize}
+        onSlidingComplete={() => pageRef.current?.requestFocus()}
         style={styles.slider}
       />
       <AppText aria-hidden variant="heading" maxScale={1}>
