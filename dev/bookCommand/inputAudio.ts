@@ -21,7 +21,7 @@ function validateItemCount(fieldName: string, items: unknown[], phraseIds: strin
   );
 }
 
-/** Copies the packets into a new file, which leaves the source's metadata behind. */
+/** Copies the packets into a new file, without the source's metadata. */
 async function importClip(
   { fileSystem, clock }: AudioServices,
   bookDirectory: string,

@@ -1,4 +1,4 @@
-import { chmod, constants } from 'node:fs/promises';
+import { access, chmod, constants } from 'node:fs/promises';
 
 import type { BookDocument, MediaItem, MediaKind } from '@/domain/book';
 import {
@@ -26,6 +26,8 @@ async function importCopy(
   path: string,
   allowedKinds: MediaKind[],
 ): Promise<MediaItem> {
+  // Unlike that of the copy, this error names only the user's file.
+  await access(path, constants.R_OK);
   const sourcePath = createTemporaryPath(bookDirectory);
   await fileSystem.copyFile(path, sourcePath);
   await chmod(sourcePath, constants.S_IRUSR | constants.S_IWUSR);

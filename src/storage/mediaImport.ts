@@ -58,6 +58,9 @@ async function prepareItem(
   { sourcePath, allowedKinds, onProgress }: MediaImportRequest,
 ): Promise<PreparedItem> {
   const byteLength = await fileSystem.getByteLength(sourcePath);
+  if (byteLength < MEDIA_SIGNATURE_BYTE_LENGTH) {
+    throw new MediaImportError('unreadable', `file of byteLength ${byteLength} is truncated`);
+  }
   const firstBytes = await fileSystem.readRange(sourcePath, 0, MEDIA_SIGNATURE_BYTE_LENGTH);
   const mediaType = identifyMediaType(firstBytes);
   const kind = mediaType === 'video/mp4' ? 'video' : 'image';

@@ -6,7 +6,7 @@ import { MediaFormatError } from '@/media/MediaFormatError';
  * - `kindNotAllowed`: the file's kind is not in `allowedKinds`.
  * - `storage`: a write failed.
  */
-export type MediaImportReason =
+type MediaImportReason =
   'unreadable' | 'unsupported' | 'kindNotAllowed' | 'imageTooLarge' | 'videoTooLarge' | 'storage';
 
 /** The only error with which importMedia rejects. */
@@ -30,5 +30,6 @@ export function convertToImportError(
   }
   const isUnsupported = error instanceof MediaFormatError && error.reason === 'unsupported';
   const reason = isUnsupported ? 'unsupported' : fallbackReason;
-  return new MediaImportError(reason, String(error), { cause: error });
+  const message = error instanceof Error ? error.message : String(error);
+  return new MediaImportError(reason, message, { cause: error });
 }

@@ -12,7 +12,7 @@ import type { FileSystem } from '@/services/FileSystem';
 /** The part of a picture's progress that reading takes. */
 const IMAGE_READ_FRACTION = 0.5;
 
-export interface SourceFile {
+interface SourceFile {
   fileSystem: FileSystem;
   path: string;
   byteLength: number;
