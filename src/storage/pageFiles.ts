@@ -27,7 +27,7 @@ const FONT_FILE_NAMES: Record<keyof FontUrls, BookFontFileName> = {
 };
 
 export function createPageFiles(fileSystem: FileSystem, bundledFonts: BundledFonts): PageFiles {
-  let fontInstallation: Promise<unknown> | null = null;
+  let fontInstallation: Promise<void> | null = null;
 
   function getFontPath(fileName: BookFontFileName): string {
     return `${getFontsDirectory(fileSystem)}/${fileName}`;
@@ -40,9 +40,14 @@ export function createPageFiles(fileSystem: FileSystem, bundledFonts: BundledFon
     await fileSystem.moveFile(temporaryPath, getFontPath(fileName));
   }
 
+  /** One at a time, so that no write is still running when a retry follows a failure. */
+  async function installEachFont(): Promise<void> {
+    for (const fileName of Object.values(FONT_FILE_NAMES)) await installFont(fileName);
+  }
+
   /** Concurrent callers share one installation, because a second move would fail. */
   async function installFonts(): Promise<void> {
-    fontInstallation ??= Promise.all(Object.values(FONT_FILE_NAMES).map(installFont));
+    fontInstallation ??= installEachFont();
     try {
       await fontInstallation;
     } finally {
