@@ -3,7 +3,7 @@
  * - `malformed`: a supported format that is truncated or inconsistent.
  * - `unsupported`: another container or codec.
  */
-export type MediaFormatReason = 'empty' | 'malformed' | 'unsupported';
+type MediaFormatReason = 'empty' | 'malformed' | 'unsupported';
 
 /** The only error that the parsers in src/media/ throw for the content of a file. */
 export class MediaFormatError extends Error {

@@ -28,7 +28,7 @@ export async function readFileChunks(
   }
 }
 
-/** Call after appending to a file: on iOS an append can fail without an error. */
+/** Detects a write that was truncated without an error. Call it before committing the file. */
 export async function verifyByteLength(
   fileSystem: FileSystem,
   path: string,

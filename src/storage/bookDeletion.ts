@@ -20,7 +20,7 @@ export function getDeletedBookIds(entries: DirectoryEntry[]): string[] {
 
 /**
  * Removing a tree is not atomic, so one move commits the deletion first. Unlike a write, a move
- * needs no free space and leaves nothing behind when it fails.
+ * needs no free space and leaves no partial file when it fails.
  */
 export async function deleteBookDirectory(fileSystem: FileSystem, bookId: string): Promise<void> {
   const bookDirectory = getBookDirectory(fileSystem, bookId);

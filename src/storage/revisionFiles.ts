@@ -1,4 +1,5 @@
 import type { BookDocument } from '@/domain/book';
+import { verifyByteLength } from '@/media/fileChunks';
 import type { DirectoryEntry, FileSystem } from '@/services/FileSystem';
 
 import { BookAccessError } from './BookAccessError';
@@ -8,7 +9,7 @@ import { removeObsoletePath } from './removeObsoletePath';
 
 const REVISION_NAME_PATTERN = /^book\.([1-9]\d*)\.json$/;
 
-export interface LoadedRevision {
+interface LoadedRevision {
   document: BookDocument;
   revision: number;
   /** True when a higher revision exists but is damaged. */
@@ -39,7 +40,7 @@ async function listRevisions(fileSystem: FileSystem, bookId: string): Promise<nu
 
 /**
  * Returns an empty string for content that is not UTF-8, and rejects when the file cannot be read.
- * Mistaking a failed read for damage would discard a sound revision.
+ * Mistaking a failed read for damage would discard a valid revision.
  */
 export async function readRevisionText(fileSystem: FileSystem, path: string): Promise<string> {
   try {
@@ -99,7 +100,9 @@ export async function writeRevision(
   const temporaryPath = createTemporaryPath(getBookDirectory(fileSystem, bookId));
   try {
     const text = JSON.stringify({ formatVersion: FORMAT_VERSION, ...document });
-    await writeVerifiedText(fileSystem, temporaryPath, text);
+    const bytes = new TextEncoder().encode(text);
+    await fileSystem.writeBytes(temporaryPath, bytes);
+    await verifyByteLength(fileSystem, temporaryPath, bytes.length);
     await fileSystem.moveFile(
       temporaryPath,
       getRevisionPath(fileSystem, bookId, newestRevision + 1),
@@ -113,18 +116,4 @@ export async function writeRevision(
     await removeObsoletePath(fileSystem, getRevisionPath(fileSystem, bookId, revision));
   }
   return newestRevision + 1;
-}
-
-/** Checks the size, so that a write that was cut short can never become the newest revision. */
-async function writeVerifiedText(
-  fileSystem: FileSystem,
-  path: string,
-  text: string,
-): Promise<void> {
-  const bytes = new TextEncoder().encode(text);
-  await fileSystem.writeBytes(path, bytes);
-  const byteLength = await fileSystem.getByteLength(path);
-  if (byteLength !== bytes.length) {
-    throw new Error(`byteLength ${byteLength} of ${path} differs from expected ${bytes.length}`);
-  }
 }

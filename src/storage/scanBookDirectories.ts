@@ -11,7 +11,7 @@ import {
 import { getRevisions } from './revisionFiles';
 import { removeBookFiles } from './unreferencedFiles';
 
-export interface ScannedBook {
+interface ScannedBook {
   bookId: string;
   /** Null when the directory has no revision or cannot be listed. */
   newestRevision: number | null;

@@ -3,7 +3,7 @@ import { MediaFormatError } from '@/media/MediaFormatError';
 
 import { isQuarterTurn, UPRIGHT_ORIENTATION } from './exif';
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }

@@ -6,7 +6,7 @@ import type { ByteRange } from '@/domain/book';
 import { CHUNK_BYTE_LENGTH, splitIntoChunks } from '@/media/fileChunks';
 import { BOX_HEADER_BYTE_LENGTH } from '@/media/mp4/boxes';
 import { encodeBoxHeader } from '@/media/mp4/encodeBox';
-import { type FileBox, getPayloadRange, type Mp4Layout } from '@/media/mp4/fileBoxes';
+import { getPayloadRange, type Mp4Layout } from '@/media/mp4/fileBoxes';
 
 import { cleanMoviePayload } from './cleanMovie';
 import { findUnreferencedRanges } from './unreferencedRanges';

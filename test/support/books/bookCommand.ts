@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { runBookCommand } from '../../../dev/bookCommand/runBookCommand';
 import { withTemporaryDirectory } from '../epub/withTemporaryDirectory';
 
-export type InputFiles = Record<string, string | Uint8Array>;
+type InputFiles = Record<string, string | Uint8Array>;
 
 /** Passes a temporary directory that holds `files`, read-only, by name. */
 export function withInputFiles<Result>(

@@ -3,7 +3,7 @@ import type { KeyValueStore } from '@/services/system';
 
 import type { Disk } from './disk';
 
-export interface FaultKind {
+interface FaultKind {
   name: string;
   /** The operation does half of its work first. Only an operation that is not atomic can. */
   isPartial: boolean;
@@ -23,7 +23,7 @@ export interface Fault {
   operationIndex: number;
 }
 
-export interface LoggedOperation {
+interface LoggedOperation {
   description: string;
   isAtomic: boolean;
 }

@@ -23,10 +23,10 @@ describe.each<[string, (harness: Harness) => void, object]>([
       runDuringBuild(() => updateBook('book', setBookFields({ author: '先生' }))),
     { outcome: 'cancelled', reason: 'edited' },
   ],
-])('a build that %s', (_name, disturbBuild, expectedResult) => {
+])('a build that %s', (_name, interruptBuild, expectedResult) => {
   test('reports the cause', async () => {
     const harness = await startBuildHarness();
-    disturbBuild(harness);
+    interruptBuild(harness);
 
     expect(await harness.buildBook('book')).toEqual(expectedResult);
   });
@@ -36,7 +36,7 @@ describe.each<[string, (harness: Harness) => void, object]>([
     const listPaths = () =>
       harness.fileSystem.listFilePaths().filter((path) => !/json$/.test(path));
     const expectedPaths = listPaths();
-    disturbBuild(harness);
+    interruptBuild(harness);
 
     await harness.buildBook('book');
 
@@ -63,7 +63,7 @@ test('a build succeeds after a cancelled one', async () => {
   expect([firstResult.outcome, secondResult.outcome]).toEqual(['cancelled', 'built']);
 });
 
-test('deleting the book while the Packer writes leaves nothing behind', async () => {
+test('deleting the book while the Packer writes leaves no file', async () => {
   const { buildBook, deleteBook, runDuringBuild, fileSystem } = await startBuildHarness();
   runDuringBuild(() => deleteBook('book'));
 
@@ -71,7 +71,7 @@ test('deleting the book while the Packer writes leaves nothing behind', async ()
   expect(await fileSystem.listDirectory('/documents/books')).toEqual([]);
 });
 
-test('deleting the book after the Packer has finished leaves nothing behind', async () => {
+test('deleting the book after the Packer has finished leaves no file', async () => {
   const { buildBook, deleteBook, fileSystem } = await startBuildHarness();
   jest.spyOn(fileSystem, 'createDirectory').mockImplementationOnce(async (path) => {
     await deleteBook('book');
