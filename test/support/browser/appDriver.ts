@@ -4,12 +4,14 @@ import { createI18n } from '@/i18n/createI18n';
 
 import { getBookPage } from './previewPage';
 
+type Translate = (key: string, values?: object) => string;
+
 /** Longer than Record's 250 ms repeat filter and the 300 ms minimum of a clip. */
 const PHRASE_DURATION_MS = 700;
 
 /** Operates the app by role and label. Buttons are named by translation key, for both languages. */
 export function createAppDriver(page: Page, language = 'en') {
-  const { t } = createI18n([language]);
+  const t = createI18n([language]).t as Translate;
   const bookPage = getBookPage(page);
 
   /** A modal follows the screen in the document, so its button wins over one of the same name. */
