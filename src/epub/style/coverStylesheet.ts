@@ -66,8 +66,10 @@ export function renderCoverStylesheet(document: BookDocument, fontUrls: Partial<
   const titleSizeEm = getTitleSizeEm(book.title, layout, hasPicture);
   return `${renderFontFaces(fontUrls)}${renderTypographyRules(layout)}
 html, body { height: 100%; margin: 0; }
-.cover {
+body {
   ${renderWritingMode('horizontal-tb')}
+}
+.cover {
   display: flex;
   flex-direction: column;
   align-items: center;

@@ -1,6 +1,7 @@
 import { MEDIA_CLASS, MEDIA_CONTENT_CLASS, PLAYER_IDS } from '@/page/markupNames';
 
 import type { TextLayout } from './textLayout';
+import { ID_SPECIFICITY } from './themeOverrides';
 import { renderWritingMode } from './typographyRules';
 
 /** Physical names for the logical directions, since older reading systems lack logical CSS. */
@@ -17,13 +18,19 @@ const VERTICAL_AXES = {
   inlineSize: 'height',
 };
 
+/** Readium CSS gives a vertical body the width of about one page, and clips all text beyond it. */
+const VERTICAL_ROOT_RULES = `
+html {
+  ${renderWritingMode('vertical-rl')}
+}
+body${ID_SPECIFICITY} { width: auto; max-width: none !important; }`;
+
 /** Lays out the blocks of the text page. */
 export function renderFlowRules({ language, isVertical, hasRuby }: TextLayout): string {
   const { blockStart, blockEnd, blockSize, inlineSize } = isVertical
     ? VERTICAL_AXES
     : HORIZONTAL_AXES;
-  const rootRule = isVertical ? `\nhtml {\n  ${renderWritingMode('vertical-rl')}\n}` : '';
-  return `${rootRule}
+  return `${isVertical ? VERTICAL_ROOT_RULES : ''}
 .story h1, .story h2, .story p {
   margin: 0;
   margin-${blockEnd}: ${language === 'en' ? '0.5em' : '0.2em'};

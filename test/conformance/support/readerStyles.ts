@@ -12,7 +12,15 @@ export interface ReaderStyle {
 const READIUM_SCROLL_STYLE = '--USER__view: readium-scroll-on; --RS__pageGutter: 20px;';
 
 export const SCROLLING: ReaderStyle = { rootStyle: '' };
+export const READIUM_SCROLLING: ReaderStyle = {
+  rootStyle: READIUM_SCROLL_STYLE,
+  hasReadiumCss: true,
+};
 export const PAGINATED: ReaderStyle = { rootStyle: '--RS__pageGutter: 20px;', hasReadiumCss: true };
+/** WebKit's own pagination, which uses no CSS columns. */
+export const WEBKIT_PAGINATED: ReaderStyle = {
+  rootStyle: 'overflow: -webkit-paged-x; height: 100%;',
+};
 
 function createReadiumTheme(backgroundColor: string, textColor: string): ReaderStyle {
   const colorStyle = `--USER__backgroundColor: ${backgroundColor}; --USER__textColor: ${textColor};`;
@@ -33,10 +41,7 @@ export function applyReaderStyle(xhtml: string, style: ReaderStyle, isVertical: 
     const url = pathToFileURL(`${directory}/ReadiumCSS-${position}.css`);
     return style.hasReadiumCss ? `<link rel="stylesheet" href="${url}"/>` : '';
   }
-  // Readium's vertical sheet makes the body one page wide, which clips every later column.
-  const bodyStyle = isVertical ? 'width: auto' : '';
   return xhtml
-    .replace('<body>', `<body style="${bodyStyle}">`)
     .replace('<html ', `<html style="${style.rootStyle}" `)
     .replace('<head>', `<head>${renderLink('before')}`)
     .replace('</head>', `${renderLink('after')}</head>`);
