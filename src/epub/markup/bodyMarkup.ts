@@ -1,4 +1,5 @@
 import type { BookDocument, MediaItem, Phrase } from '@/domain/book';
+import { getBookLanguage } from '@/domain/bookLanguage';
 import { groupItems } from '@/domain/groupItems';
 import { getMediaItemsByParagraph } from '@/domain/mediaPlacement';
 import { getPhraseField, isBodyPhrase } from '@/domain/phrases/splitPhrases';
@@ -35,6 +36,7 @@ function wrapParagraph(document: BookDocument, firstPhrase: Phrase, markup: stri
 
 /** Renders the stored phrases and the media, for the EPUB, Preview and the Recording page. */
 export function renderBodyMarkup(document: BookDocument, options: BodyMarkupOptions): string {
+  const language = getBookLanguage(document.book);
   const labels = getBookLabels(document.book);
   const spansByField = groupItems(document.rubySpans, (span) => span.field);
   const phrasesByParagraph = groupItems(document.phrases, (phrase) => phrase.paragraphIndex);
@@ -44,7 +46,7 @@ export function renderBodyMarkup(document: BookDocument, options: BodyMarkupOpti
     const [firstPhrase] = phrases;
     if (!firstPhrase) return '';
     const fieldSpans = spansByField.get(getPhraseField(firstPhrase)) ?? [];
-    const markup = phrases.map((phrase) => renderPhrase(phrase, fieldSpans)).join('');
+    const markup = phrases.map((phrase) => renderPhrase(phrase, fieldSpans, language)).join('');
     return wrapParagraph(document, firstPhrase, markup);
   }
 

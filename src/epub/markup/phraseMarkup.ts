@@ -1,4 +1,5 @@
-import type { Phrase, RubySpan } from '@/domain/book';
+import type { BookLanguage, Phrase, RubySpan } from '@/domain/book';
+import { getPhraseLanguage } from '@/epub/phraseLanguage';
 import { getPhraseElementId, PHRASE_CLASS } from '@/page/markupNames';
 
 import { escapeXml } from './escapeXml';
@@ -17,17 +18,26 @@ function addBreakOpportunities(markup: string): string {
   return markup.replace(FULL_WIDTH_SPACES, '$&<wbr/>');
 }
 
-function wrapSpokenContent({ index }: Phrase, markup: string): string {
-  return `<span id="${getPhraseElementId(index)}" class="${PHRASE_CLASS}">${preserveSpaceRuns(markup)}</span>`;
+function wrapSpokenContent(phrase: Phrase, markup: string, bookLanguage: BookLanguage): string {
+  const language = getPhraseLanguage(phrase, bookLanguage);
+  const languageAttributes =
+    language === bookLanguage ? '' : ` lang="${language}" xml:lang="${language}"`;
+  return `<span id="${getPhraseElementId(phrase.index)}" class="${PHRASE_CLASS}"${languageAttributes}>${preserveSpaceRuns(markup)}</span>`;
 }
 
 /** Leading and trailing whitespace stays outside the span, so the highlight covers only words. */
-export function renderPhrase(phrase: Phrase, fieldSpans: RubySpan[]): string {
+export function renderPhrase(
+  phrase: Phrase,
+  fieldSpans: RubySpan[],
+  bookLanguage: BookLanguage,
+): string {
   const { text, start } = phrase;
   const content = text.trim();
   const indent = text.slice(0, text.length - text.trimStart().length);
   const trailingSpace = text.slice(indent.length + content.length);
   const rubyMarkup = renderRubyText(content, start + indent.length, fieldSpans);
-  const contentMarkup = phrase.isSpoken ? wrapSpokenContent(phrase, rubyMarkup) : rubyMarkup;
+  const contentMarkup = phrase.isSpoken
+    ? wrapSpokenContent(phrase, rubyMarkup, bookLanguage)
+    : rubyMarkup;
   return escapeXml(indent) + addBreakOpportunities(contentMarkup + escapeXml(trailingSpace));
 }

@@ -1,6 +1,7 @@
 import type { BookDocument, MediaItem } from '@/domain/book';
 import { getBookLanguage } from '@/domain/bookLanguage';
 import { getCoverItem, getInlineMediaItems } from '@/domain/mediaItems';
+import { getPhraseLanguage } from '@/epub/phraseLanguage';
 import { FILE_EXTENSIONS } from '@/media/mediaTypes';
 
 const CONTENT_DIRECTORY = 'EPUB';
@@ -36,7 +37,10 @@ export function getPackagedMediaItems(document: BookDocument): MediaItem[] {
   return [...(coverItem ? [coverItem] : []), ...getInlineMediaItems(document)];
 }
 
-/** The Japanese font would add 4.5 MB to each book, so only English books embed theirs. */
-export function hasEmbeddedFont({ book }: BookDocument): boolean {
-  return getBookLanguage(book) === 'en';
+/** The Japanese font would add 4.5 MB to each book, so only English text gets an embedded one. */
+export function hasEmbeddedFont({ book, phrases }: BookDocument): boolean {
+  const language = getBookLanguage(book);
+  return (
+    language === 'en' || phrases.some((phrase) => getPhraseLanguage(phrase, language) === 'en')
+  );
 }

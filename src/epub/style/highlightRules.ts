@@ -34,6 +34,7 @@ export function renderHighlightRules(layout: TextLayout): string {
   white-space: normal;
   -webkit-tap-highlight-color: transparent;
 }
+.${PHRASE_CLASS}[lang="en"] { padding: ${getPhrasePadding({ ...layout, language: 'en' })}; }
 .space-run { white-space: pre-wrap; }
 .${OVERLAY_ACTIVE_CLASS}, .${HIGHLIGHT_CLASS} {
   background-color: ${HIGHLIGHT_COLORS.baseFill};

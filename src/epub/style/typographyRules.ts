@@ -36,5 +36,8 @@ export function renderTypographyRules(layout: TextLayout): string {
   -webkit-hyphens: none;
   hyphens: none;
 }
+span[lang="en"] {
+  ${LANGUAGE_DECLARATIONS.en}
+}
 rt { font-family: ${JAPANESE_FONT_FAMILIES}; font-size: 0.5em; font-weight: normal; letter-spacing: 0; }`;
 }

@@ -23,7 +23,11 @@ export const BOOK_MATRIX: Record<string, TestBook> = {
     heading: 'A windy day',
     media: [COVER, ...PICTURES, VIDEO],
   },
-  'ruby with heading and cover': { ...RUBY_BOOK, heading: '風の日', media: [COVER] },
+  'ruby with an English heading and a cover': {
+    ...RUBY_BOOK,
+    heading: 'A windy day',
+    media: [COVER],
+  },
   'ruby with pictures and video': { ...RUBY_BOOK, media: [...PICTURES, VIDEO] },
   'spaced-out kana with heading and video': {
     ...SPACED_KANA_BOOK,

@@ -99,10 +99,14 @@ test.each([
   expect([...getMetadata(opf, 'dc:language'), ...pageLanguages]).toEqual(Array(4).fill(language));
 });
 
-test('embeds Andika in English books only', () => {
-  expect(renderPackage(ENGLISH_BOOK).entries.fontEntries).toMatchObject([
-    { fileName: 'Andika.ttf' },
-  ]);
+test.each([
+  ['an English book', ENGLISH_BOOK],
+  ['a Japanese book with an English phrase', { bodyRaw: 'ねこが すき。I like cats.' }],
+])('embeds Andika in %s', (_, book) => {
+  expect(renderPackage(book).entries.fontEntries).toMatchObject([{ fileName: 'Andika.ttf' }]);
+});
+
+test('embeds no font in a book without English', () => {
   expect(renderPackage(RUBY_BOOK).entries.fontEntries).toEqual([]);
 });
 

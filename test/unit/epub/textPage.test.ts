@@ -104,6 +104,22 @@ describe('media', () => {
   });
 });
 
+describe('phrase language', () => {
+  const bodyRaw = 'I like cats.\nねこが すき。\nTVを みる。\n123';
+
+  test('marks only the English phrases of a Japanese book', () => {
+    const { textPage } = renderPackage({ bodyRaw, language: 'ja' });
+
+    expect(getAttributes(textPage, 'p .phrase', 'lang')).toEqual(['en', null, null, null]);
+  });
+
+  test('marks only the Japanese phrases of an English book', () => {
+    const { textPage } = renderPackage({ bodyRaw, language: 'en' });
+
+    expect(getAttributes(textPage, 'p .phrase', 'lang')).toEqual([null, 'ja', null, null]);
+  });
+});
+
 describe('player', () => {
   test("labels the controls in the book's language", () => {
     expect(getTexts(renderPackage(RUBY_BOOK).textPage, 'button > span')).toEqual([
