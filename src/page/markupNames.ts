@@ -33,13 +33,7 @@ export const PLAYING_CLASS = 'is-playing';
 /** On the audio element: every clipBegin, then the last clipEnd, in seconds, space-separated. */
 export const CLIP_BOUNDARIES_ATTRIBUTE = 'data-clip-boundaries';
 
-const PHRASE_ID_PREFIX = 'phrase-';
-
 /** `phraseIndex` is Phrase.index. */
 export function getPhraseElementId(phraseIndex: number): string {
-  return PHRASE_ID_PREFIX + phraseIndex;
-}
-
-export function parsePhraseIndex(elementId: string): number {
-  return Number(elementId.slice(PHRASE_ID_PREFIX.length));
+  return `phrase-${phraseIndex}`;
 }

@@ -8,11 +8,13 @@ const SLOW_PLAYBACK_RATE = 0.75;
 const PAUSE_LEAD_SECONDS = 0.05;
 /** A seek can land slightly before its target, which must not highlight the previous phrase. */
 const SEEK_TOLERANCE_SECONDS = 0.25;
+/** A clip ends in a pause, so its last words are shown at least this long before it ends. */
+const MIN_PAGE_BREAK_LEAD_SECONDS = 0.3;
 
 /** Plays one audio element through, and moves the highlight by polling its time on each frame. */
 export class NarrationPlayer {
   private currentClip: PhraseClip | undefined;
-  /** The time at which the narration reaches the part of currentClip on the next page. */
+  /** The time at which the narration reaches the part of currentClip that is out of view. */
   private pageBreakSeconds = Infinity;
   private isOneByOne = false;
   private hasPausedAtClipEnd = false;
@@ -126,8 +128,12 @@ export class NarrationPlayer {
   }
 }
 
-/** Assumes an even reading pace. Returns Infinity for a phrase that is not split across pages. */
+/** Assumes an even reading pace. Returns Infinity for a phrase that ends within the viewport. */
 function estimatePageBreakSeconds({ element, beginSeconds, endSeconds }: PhraseClip): number {
   const fraction = findPageBreakFraction(element);
-  return fraction === undefined ? Infinity : beginSeconds + fraction * (endSeconds - beginSeconds);
+  if (fraction === undefined) return Infinity;
+  return Math.min(
+    beginSeconds + fraction * (endSeconds - beginSeconds),
+    endSeconds - MIN_PAGE_BREAK_LEAD_SECONDS,
+  );
 }

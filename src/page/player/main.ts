@@ -8,6 +8,7 @@ import { setUpControls } from './playerControls';
 import { isOverlayActive, hasOverlayPlayer, observeReadingSystem } from './readingSystem';
 import { addTapListener, type TapAction } from './tapListener';
 import { setUpVideo } from './video';
+import { setUpWakeLock } from './wakeLock';
 
 const audio = getElement<HTMLAudioElement>(PLAYER_IDS.audio);
 const video = document.querySelector('video');
@@ -34,6 +35,7 @@ function yieldToReadingSystem(): void {
 
 addTapListener(findTapAction);
 observeReadingSystem(yieldToReadingSystem);
+setUpWakeLock(audio);
 if (video) setUpVideo(video, audio);
 
 // A hidden page gets no animation frames, so the highlight and One by one would stop working.

@@ -1,7 +1,6 @@
 import { PLAYER_IDS, PLAYING_CLASS } from '@/page/markupNames';
 
 import { getElement } from './getElement';
-import { addMediaErrorListener } from './mediaErrorListener';
 import type { NarrationPlayer } from './NarrationPlayer';
 import type { TapAction } from './tapListener';
 
@@ -22,6 +21,12 @@ export function setUpControls(
   const slowButton = getElement<HTMLButtonElement>(PLAYER_IDS.slowButton);
   const oneByOneButton = getElement<HTMLButtonElement>(PLAYER_IDS.oneByOneButton);
 
+  function showAudioFallback(): void {
+    player.stopPlayback();
+    controls.hidden = true;
+    getElement(PLAYER_IDS.audioFallback).hidden = false;
+  }
+
   audio.controls = false;
   controls.hidden = false;
   for (const eventType of ['play', 'pause']) {
@@ -29,11 +34,9 @@ export function setUpControls(
       playButton.classList.toggle(PLAYING_CLASS, !audio.paused);
     });
   }
-  addMediaErrorListener(audio, () => {
-    player.stopPlayback();
-    controls.hidden = true;
-    getElement(PLAYER_IDS.audioFallback).hidden = false;
-  });
+  audio.addEventListener('error', showAudioFallback);
+  // The error can occur before this script runs.
+  if (audio.error) showAudioFallback();
 
   return new Map([
     [playButton, () => player.togglePlayback()],

@@ -6,9 +6,9 @@ const WINDOW_MS = 5;
 /** Fewer equal windows in a row are the transition between two tones. */
 const MIN_WINDOW_COUNT = 3;
 
-/** Returns the tone of the phrase "Line N" in LONG_BOOK. */
+/** Returns the tone of a phrase from createNumberedBook. */
 export function getLineToneHz(text: string) {
-  return getClipToneHz(Number(text.replace('Line ', '')) - 1);
+  return getClipToneHz(Number(text.replace(/\D/g, '')) - 1);
 }
 
 /** Returns the clip tone, or 0, in each 5 ms window. */

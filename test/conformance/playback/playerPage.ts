@@ -7,12 +7,16 @@ import type { Fault } from '../../support/epub/injectFault';
 import type { TestBook } from '../../support/epub/testBooks';
 import { extractPage, type PageOptions } from '../support/bookFiles';
 
-/** The phrase "Line N" is the Nth of 100 spoken phrases. */
-export const LONG_BOOK: TestBook = {
-  title: 'Line 1',
-  heading: 'Line 2',
-  bodyRaw: Array.from({ length: 98 }, (_, index) => `Line ${index + 3}`).join('\n'),
-};
+/** Returns a book of 100 spoken phrases, of which the Nth reads `prefix` followed by N. */
+export function createNumberedBook(prefix: string): TestBook {
+  const [title, heading, ...lines] = Array.from(
+    { length: 100 },
+    (_, index) => prefix + (index + 1),
+  );
+  return { title, heading, bodyRaw: lines.join('\n') };
+}
+
+export const LONG_BOOK = createNumberedBook('Line ');
 
 export async function openTextPage(page: Page, book: TestBook, options?: PageOptions) {
   await page.goto(await extractPage(book, options));

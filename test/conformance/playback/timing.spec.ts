@@ -1,8 +1,10 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
+import type { TestBook } from '../../support/epub/testBooks';
 import { getHighlightErrorsMs, getLineToneHz, getWindowTonesHz } from './playbackAnalysis';
 import { startPlaybackRecorder } from './playbackRecorder';
 import {
+  createNumberedBook,
   createScriptFault,
   getButton,
   LONG_BOOK,
@@ -12,6 +14,13 @@ import {
 
 const MAX_HIGHLIGHT_ERROR_MS = 50;
 const MEASURED_PHRASE_COUNT = 6;
+
+const LONG_RUBY_BOOK = { ...createNumberedBook('番号'), readings: { 番号: 'ばんごう' } };
+const JAPANESE_BOOKS: Record<string, TestBook> = {
+  ruby: LONG_RUBY_BOOK,
+  'spaced-out kana': createNumberedBook('たこの　かず'),
+  vertical: { ...LONG_RUBY_BOOK, direction: 'vertical' },
+};
 
 /** The first phrase is left out, since it lights up at the tap, before the seek completes. */
 async function measureMaxErrorMs(page: Page, startControl: Locator) {
@@ -60,6 +69,16 @@ for (const speedName of ['normal', 'slow']) {
       expect(tonesHz).toContain(getLineToneHz('Line 90'));
       expect(tonesHz).not.toContain(getLineToneHz('Line 91'));
     });
+  });
+}
+
+for (const [bookName, book] of Object.entries(JAPANESE_BOOKS)) {
+  test(`the highlight is within 50 ms of the sound in a ${bookName} book`, async ({ page }) => {
+    await openTextPage(page, book);
+
+    const errorMs = await measureMaxErrorMs(page, page.getByText('90'));
+
+    expect(errorMs).toBeLessThanOrEqual(MAX_HIGHLIGHT_ERROR_MS);
   });
 }
 

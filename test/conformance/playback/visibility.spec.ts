@@ -3,7 +3,8 @@ import { expect, type Page, test } from '@playwright/test';
 import { HIGHLIGHT_CLASS } from '@/page/markupNames';
 
 import { getExpectedPhraseIds, PICTURE, type TestBook } from '../../support/epub/testBooks';
-import { PAGINATED, SCROLLING } from '../support/readerStyles';
+import { PAGINATED, READIUM_SCROLLING, SCROLLING } from '../support/readerStyles';
+import { recordVisiblePhrases } from '../support/recordVisiblePhrases';
 import { createScriptFault, openTextPage, waitUntilPaused } from './playerPage';
 
 const VIEWPORT = { width: 320, height: 400 };
@@ -13,52 +14,40 @@ const BOOK = {
   readings: { 凧: 'たこ' },
   media: [PICTURE],
 } satisfies TestBook;
+const BOOKS: Record<string, TestBook> = {
+  English: {
+    title: 'Kite',
+    bodyRaw: 'The red kite rode the wind, up and over the hill! '.repeat(7),
+  },
+  ruby: BOOK,
+  'spaced-out kana': {
+    bodyRaw: 'あかい　たこが　そらの　むこうまで　ぐんぐん　あがりました。'.repeat(6),
+  },
+  vertical: { ...BOOK, direction: 'vertical' },
+};
 
 test.use({ viewport: VIEWPORT });
 
-/** Runs in the page. Collects the phrases whose first, and last, line was in view while highlighted. */
-function recordVisiblePhrases(highlightClass: string) {
-  const ids = { withVisibleStart: [] as string[], withVisibleEnd: [] as string[] };
-  function addIfVisible(list: string[], id: string, box: DOMRect | undefined) {
-    const isVisible =
-      box &&
-      box.left >= -1 &&
-      box.top >= -1 &&
-      box.right <= innerWidth + 1 &&
-      box.bottom <= innerHeight + 1;
-    if (isVisible && !list.includes(id)) list.push(id);
-  }
-  requestAnimationFrame(function handleFrame() {
-    for (const phrase of document.getElementsByClassName(highlightClass)) {
-      const lineBoxes = Array.from(phrase.getClientRects());
-      addIfVisible(ids.withVisibleStart, phrase.id, lineBoxes.at(0));
-      addIfVisible(ids.withVisibleEnd, phrase.id, lineBoxes.at(-1));
-    }
-    requestAnimationFrame(handleFrame);
-  });
-  return ids;
-}
-
 async function playWholeBook(page: Page) {
   const visibleIds = await page.evaluateHandle(recordVisiblePhrases, HIGHLIGHT_CLASS);
-  await page.getByRole('button', { name: 'きく' }).click();
+  await page.getByRole('button', { name: /きく|Play/ }).click();
   await waitUntilPaused(page);
   return visibleIds.jsonValue();
 }
 
 for (const [layoutName, readerStyle] of Object.entries({
-  scrolling: SCROLLING,
+  scrolling: READIUM_SCROLLING,
   paginated: PAGINATED,
 })) {
-  for (const direction of ['horizontal', 'vertical'] as const) {
-    test(`shows each highlight from start to end in a ${layoutName} ${direction} book`, async ({
+  for (const [bookName, book] of Object.entries(BOOKS)) {
+    test(`shows each highlight from start to end in a ${layoutName} ${bookName} book`, async ({
       page,
     }) => {
-      await openTextPage(page, { ...BOOK, direction }, { readerStyle });
+      await openTextPage(page, book, { readerStyle });
 
       const visibleIds = await playWholeBook(page);
 
-      const expectedIds = getExpectedPhraseIds(BOOK);
+      const expectedIds = getExpectedPhraseIds(book);
       expect(visibleIds).toEqual({ withVisibleStart: expectedIds, withVisibleEnd: expectedIds });
     });
   }
@@ -72,6 +61,19 @@ for (const [layoutName, readerStyle] of Object.entries({
     const { withVisibleStart } = await playWholeBook(page);
 
     expect(withVisibleStart).not.toContain(getExpectedPhraseIds(BOOK).at(-1));
+  });
+}
+
+for (const direction of ['horizontal', 'vertical'] as const) {
+  test(`scrolls to the end of a ${direction} phrase that exceeds the viewport`, async ({
+    page,
+  }) => {
+    const book = { bodyRaw: 'あがれ'.repeat(80), direction };
+    await openTextPage(page, book, { readerStyle: SCROLLING });
+
+    const { withVisibleEnd } = await playWholeBook(page);
+
+    expect(withVisibleEnd).toEqual(getExpectedPhraseIds(book));
   });
 }
 
