@@ -16,11 +16,19 @@ export interface PreviewPageOptions extends NarratedBodyOptions {
 export const PAUSE_PLAYBACK_SCRIPT =
   "document.querySelectorAll('audio, video').forEach((element) => element.pause());";
 
-/** Lets the app send the current theme again after the page has been reloaded. */
-const POST_READY_SCRIPT = "window.ReactNativeWebView?.postMessage('ready');";
+/** Posts `ready` after each load, then `playing` or `paused` for the narration and video together. */
+const POST_STATE_SCRIPT = `
+function postPlaybackState() {
+  const isPaused = [...document.querySelectorAll('audio, video')].every((element) => element.paused);
+  window.ReactNativeWebView?.postMessage(isPaused ? 'paused' : 'playing');
+}
+addEventListener('play', postPlaybackState, { capture: true });
+addEventListener('pause', postPlaybackState, { capture: true });
+window.ReactNativeWebView?.postMessage('ready');`;
 
 /** The book cannot pin its controls, since it knows neither the page colour nor the layout. */
 const STICKY_PLAYER_RULES = `
+html { scroll-padding-block-start: 80px; }
 body, main, #${PLAYER_IDS.root} { background-color: inherit; }
 #${PLAYER_IDS.root} { position: sticky; inset-block-start: 0; z-index: 1; padding-block: 10px; margin-block: -10px 0; }`;
 
@@ -30,6 +38,6 @@ export function renderPreviewPage(document: BookDocument, options: PreviewPageOp
     fontUrls: options.fontUrls,
     css: `html { ${renderThemeDeclarations(options.themeName)} }${STICKY_PLAYER_RULES}`,
     bodyMarkup: renderNarratedBody(document, options),
-    script: PLAYER_SCRIPT + POST_READY_SCRIPT,
+    script: PLAYER_SCRIPT + POST_STATE_SCRIPT,
   });
 }

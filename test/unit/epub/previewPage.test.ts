@@ -36,7 +36,14 @@ function loadPreview(book: TestBook) {
   });
   const getPageColor = () =>
     window.getComputedStyle(window.document.documentElement).backgroundColor;
-  return { html, window, messages, pausedElementNames, getPageColor };
+
+  function setPaused(elementName: 'audio' | 'video', isPaused: boolean) {
+    const element = window.document.querySelector(elementName);
+    Object.defineProperty(element, 'paused', { value: isPaused, configurable: true });
+    element?.dispatchEvent(new window.Event(isPaused ? 'pause' : 'play'));
+  }
+
+  return { html, window, messages, pausedElementNames, getPageColor, setPaused };
 }
 
 test.each([
@@ -56,6 +63,24 @@ test('runs the in-book player', () => {
 
 test('tells the app when it is ready', () => {
   expect(loadPreview(ENGLISH_BOOK).messages).toEqual(['ready']);
+});
+
+test('tells the app when playback starts and stops', () => {
+  const { messages, setPaused } = loadPreview({ media: [VIDEO] });
+
+  setPaused('video', false);
+  setPaused('video', true);
+
+  expect(messages).toEqual(['ready', 'playing', 'paused']);
+});
+
+test('still reports playback when the narration pauses for the video', () => {
+  const { messages, setPaused } = loadPreview({ media: [VIDEO] });
+
+  setPaused('video', false);
+  setPaused('audio', true);
+
+  expect(messages.at(-1)).toBe('playing');
 });
 
 test('loads both fonts from the given URLs', () => {
