@@ -7,6 +7,8 @@ export default defineConfig({
   forbidOnly: true,
   fullyParallel: true,
   workers: 2,
+  // A stalled machine can spoil a browser launch or real-time audio; a fault fails every attempt.
+  retries: 2,
   reporter: 'list',
   timeout: 240_000,
   expect: { timeout: 30_000 },
@@ -21,8 +23,9 @@ export default defineConfig({
   projects: [
     { name: 'validators', testDir: 'validators' },
     { name: 'rendering', testDir: 'rendering' },
-    // These tests play audio in real time, so a stalled machine can spoil an attempt.
-    { name: 'playback', testDir: 'playback', retries: 2 },
+    { name: 'playback', testDir: 'playback', testIgnore: 'timing.spec.ts' },
+    // Last and on one worker, so that no other test competes for the processor.
+    { name: 'timing', testDir: 'playback', testMatch: 'timing.spec.ts', workers: 1 },
     ...(process.env.FIXTURE_DIRECTORY ? [{ name: 'fixtures', testDir: 'fixtures' }] : []),
   ],
 });

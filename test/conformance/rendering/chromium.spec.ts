@@ -1,9 +1,9 @@
 // These checks need Chromium's metrics, media emulation or AAC decoder.
 import { expect, type Page, test } from '@playwright/test';
 
-import { HREFS } from '@/epub/package/packagePaths';
 import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
 
+import { createStyleFault } from '../../support/epub/injectFault';
 import { ENGLISH_BOOK, RUBY_BOOK, VERTICAL_BOOK } from '../../support/epub/testBooks';
 import { extractPage } from '../support/bookFiles';
 import { PAGINATED } from '../support/readerStyles';
@@ -64,8 +64,7 @@ test('forced colours show the highlight as an opaque outline', async ({ page }) 
 });
 
 test('injected fault: a bold highlight causes layout', async ({ page }) => {
-  const replacement = `.${HIGHLIGHT_CLASS} { font-weight: bold; }`;
-  const fault = { href: HREFS.textStylesheet, pattern: /$/, replacement };
+  const fault = createStyleFault(`.${HIGHLIGHT_CLASS} { font-weight: bold; }`);
   await page.goto(await extractPage(ENGLISH_BOOK, { fault }));
 
   expect(await countLayoutsWhileHighlighting(page)).toBeGreaterThan(0);

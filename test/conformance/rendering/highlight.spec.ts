@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { HREFS } from '@/epub/package/packagePaths';
 import { HIGHLIGHT_CLASS, OVERLAY_ACTIVE_CLASS } from '@/page/markupNames';
 
+import { createStyleFault } from '../../support/epub/injectFault';
 import {
   ENGLISH_BOOK,
   RUBY_BOOK,
@@ -69,6 +70,15 @@ for (const engineName of ENGINE_NAMES) {
       expect(contrastRatio).toBeLessThan(MIN_CONTRAST_RATIO);
     });
 
+    test('injected fault: faint ruby has too little contrast', async ({ engines }) => {
+      const fault = createStyleFault(`.${OVERLAY_ACTIVE_CLASS} rt { opacity: 0.6; }`);
+      const url = await extractPage(RUBY_BOOK, { fault });
+
+      const { contrastRatio } = await measureHighlight(engines[engineName], url);
+
+      expect(contrastRatio).toBeLessThan(MIN_CONTRAST_RATIO);
+    });
+
     test('injected fault: a fill without its gradient disappears', async ({ engines }) => {
       const fault = { href: HREFS.textStylesheet, pattern: /background-image.*/, replacement: '' };
       const url = await extractPage(RUBY_BOOK, { readerStyle: THEMES.readiumSepia, fault });
@@ -87,14 +97,16 @@ for (const engineName of ENGINE_NAMES) {
       expect(uncoveredPixelCount).toBeGreaterThan(0);
     });
 
-    test('injected fault: a 1 px margin on the highlight moves glyphs', async ({ engines }) => {
-      const replacement = `.${OVERLAY_ACTIVE_CLASS} { margin-left: 1px; }`;
-      const fault = { href: HREFS.textStylesheet, pattern: /$/, replacement };
-      const url = await extractPage(ENGLISH_BOOK, { fault });
+    // A left margin moves the phrase itself, and a right margin only the text after it.
+    for (const side of ['left', 'right']) {
+      test(`injected fault: a 1 px ${side} margin moves glyphs`, async ({ engines }) => {
+        const fault = createStyleFault(`.${OVERLAY_ACTIVE_CLASS} { margin-${side}: 1px; }`);
+        const url = await extractPage(SPACED_KANA_BOOK, { fault });
 
-      const { movedPixelCount } = await measureHighlight(engines[engineName], url);
+        const { movedPixelCount } = await measureHighlight(engines[engineName], url);
 
-      expect(movedPixelCount).toBeGreaterThan(0);
-    });
+        expect(movedPixelCount).toBeGreaterThan(0);
+      });
+    }
   });
 }

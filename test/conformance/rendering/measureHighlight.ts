@@ -22,6 +22,9 @@ const MIN_FILL_DISTANCE = 48;
 /** Antialiasing differs between light and dark text; a moved edge changes coverage by more. */
 const MAX_COVERAGE_DIFFERENCE = 0.6;
 
+const NO_GLYPHS_STYLE = '-webkit-text-fill-color: transparent;';
+const NO_FILL_STYLE = 'background: none !important; box-shadow: none;';
+
 async function captureState(
   engine: BrowserEngine,
   stateName: string,
@@ -61,11 +64,16 @@ export async function measureHighlight(
     document.body.style.fontSize = '${FONT_SIZE_PX}px';
     await document.fonts.ready;
   })()`);
-  const noGlyphs = '-webkit-text-fill-color: transparent';
   const plain = await captureState(engine, 'plain', '');
-  const background = await captureState(engine, 'background', '', noGlyphs);
+  const background = await captureState(engine, 'background', '', NO_GLYPHS_STYLE);
   const highlighted = await captureState(engine, 'highlighted', className);
-  const fill = await captureState(engine, 'fill', className, noGlyphs);
+  const fill = await captureState(engine, 'fill', className, NO_GLYPHS_STYLE);
+  const otherText = await captureState(
+    engine,
+    'other-text',
+    className,
+    NO_GLYPHS_STYLE + NO_FILL_STYLE,
+  );
 
   const glyphPixels = findDifferingPixels(plain, background, MIN_GLYPH_DISTANCE);
   if (glyphPixels.length === 0) throw new Error(`measured phrase is not visible at url ${url}`);
@@ -74,16 +82,23 @@ export async function measureHighlight(
   const glyphPixelsInEitherState = glyphPixels.concat(
     findDifferingPixels(highlighted, fill, MIN_GLYPH_DISTANCE),
   );
+  const movedPhrasePixels = glyphPixelsInEitherState.filter(
+    (index) =>
+      Math.abs(getPlainCoverage(index) - getHighlightedCoverage(index)) > MAX_COVERAGE_DIFFERENCE,
+  );
+  const movedOtherPixels = findDifferingPixels(background, otherText, MIN_GLYPH_DISTANCE);
+  // Inside the strokes, where no antialiasing mixes in the fill.
+  const contrastRatios = glyphPixels
+    .filter((index) => getPlainCoverage(index) === 1)
+    .map((index) => getContrastRatio(highlighted, fill, index));
 
   return {
-    contrastRatio: findMaximum(glyphPixels, (index) => getContrastRatio(highlighted, fill, index)),
+    /** The lowest ratio in the phrase and its ruby. */
+    contrastRatio: contrastRatios.reduce((minimum, ratio) => Math.min(minimum, ratio)),
     /** Pixels of the phrase and its ruby that have no fill behind them. */
     uncoveredPixelCount: glyphPixels.filter(
       (index) => getPixelDistance(fill, background, index) < MIN_FILL_DISTANCE,
     ).length,
-    movedPixelCount: glyphPixelsInEitherState.filter(
-      (index) =>
-        Math.abs(getPlainCoverage(index) - getHighlightedCoverage(index)) > MAX_COVERAGE_DIFFERENCE,
-    ).length,
+    movedPixelCount: movedPhrasePixels.length + movedOtherPixels.length,
   };
 }

@@ -1,12 +1,17 @@
 import JSZip from 'jszip';
 
-import { getEntryPath } from '@/epub/package/packagePaths';
+import { getEntryPath, HREFS } from '@/epub/package/packagePaths';
 
 /** A deliberate defect, which shows that a check is able to fail. */
 export interface Fault {
   href: string;
   pattern: string | RegExp;
   replacement: string;
+}
+
+/** Appends `rule` to the stylesheet of the text. */
+export function createStyleFault(rule: string): Fault {
+  return { href: HREFS.textStylesheet, pattern: /$/, replacement: rule };
 }
 
 /** Returns a copy of the EPUB with one text entry changed. Throws when the pattern is absent. */
