@@ -6,7 +6,7 @@ import { isInsideRange } from '@/domain/text/ranges';
 import { setManualBoundaries } from './manualBoundaries';
 import { isBodyPhrase } from './splitPhrases';
 import { syncPhrases } from './syncPhrases';
-import { createBoundaryResolver } from './trailingCharacters';
+import { createTrailingScanner } from './trailingCharacters';
 
 /** A phrase with more words than this is long. */
 const MAX_SHORT_WORD_COUNT = 8;
@@ -20,20 +20,25 @@ function countWords(text: string): number {
 }
 
 function findClauseOffsets(phrase: Phrase, rubySpans: TextRange[]): number[] {
+  if (phrase.text.search(CLAUSE_END) === -1) return [];
   let remainingWordCount = countWords(phrase.text);
   if (remainingWordCount <= MAX_SHORT_WORD_COUNT) return [];
 
-  const resolveBoundary = createBoundaryResolver(phrase.text);
+  const { skipTrailing } = createTrailingScanner(phrase.text);
   const offsets: number[] = [];
-  let partStart = 0;
+  let clauseStart = 0;
+  let partWordCount = 0;
   for (const { index } of phrase.text.matchAll(CLAUSE_END)) {
-    const partEnd = resolveBoundary(index);
-    const wordCount = countWords(phrase.text.slice(partStart, partEnd));
-    const hasShortPart = Math.min(wordCount, remainingWordCount - wordCount) < MIN_PART_WORD_COUNT;
-    if (hasShortPart || isInsideRange(rubySpans, phrase.start + partEnd)) continue;
-    offsets.push(phrase.start + partEnd);
-    partStart = partEnd;
-    remainingWordCount -= wordCount;
+    if (index < clauseStart) continue;
+    const clauseEnd = skipTrailing(index);
+    const clauseWordCount = countWords(phrase.text.slice(clauseStart, clauseEnd));
+    clauseStart = clauseEnd;
+    partWordCount += clauseWordCount;
+    remainingWordCount -= clauseWordCount;
+    const hasShortPart = Math.min(partWordCount, remainingWordCount) < MIN_PART_WORD_COUNT;
+    if (hasShortPart || isInsideRange(rubySpans, phrase.start + clauseEnd)) continue;
+    offsets.push(phrase.start + clauseEnd);
+    partWordCount = 0;
   }
   return offsets;
 }

@@ -1,7 +1,7 @@
 import type { Book } from '@/domain/book';
 import { hasLetterOrDigit } from '@/domain/text/characters';
 
-import { createBoundaryResolver } from './trailingCharacters';
+import { createTrailingScanner } from './trailingCharacters';
 
 export type SplitOptions = Pick<Book, 'splitOnSpace' | 'splitOnPeriod'>;
 
@@ -17,12 +17,15 @@ const CONTEXT_LENGTH = 6;
 
 const DEFAULT_DELIMITERS = '。、．，！？!?」』｡､｣‼⁇⁈⁉';
 const DEFAULT_DELIMITER = new RegExp(`[${DEFAULT_DELIMITERS}]`);
-const LIST_NUMBER = /^\s*(?:[0-9０-９]{1,3}|[一二三四五六七八九十]{1,3})[.．、､]\s*/;
+/** `1.`, `一、`, `(1)`, `1)` or `①`. */
+const LIST_NUMBER = /^\s*(?:[(（]?[0-9０-９一二三四五六七八九十]{1,3}[.．、､)）]|[①-⑳])[.．]?\s*/;
 const DIGIT = /[0-9０-９]/;
 const NUMBER_SEPARATOR = /^[.．，、､]$/;
 const KANJI_DIGITS = '一二三四五六七八九';
 const TITLE_ABBREVIATION = /\b(?:Mr|Mrs|Ms|Dr|Prof|St|Mt)$/i;
 const INLINE_ABBREVIATION = /\b(?:[a-z]\.[a-z]|etc)$/i;
+/** The end of a run that is inside a word when a letter follows: `3.5`, `I...I` or `Jr.'s`. */
+const UNSPACED_PERIOD = /\.['’]?$/;
 const ELLIPSIS = /\. ?\./;
 const CAPITALIZED_WORD = /^["'“‘([]*\p{Lu}/u;
 
@@ -36,8 +39,8 @@ function isInsideNumber({ before, text, after }: DelimiterRun): boolean {
 
 function hasSentencePeriod({ before, text, after }: DelimiterRun): boolean {
   if (text.includes(',')) return false;
+  if (UNSPACED_PERIOD.test(text) && hasLetterOrDigit(after.charAt(0))) return false;
   if (ELLIPSIS.test(text)) return CAPITALIZED_WORD.test(after);
-  if (text === '.' && hasLetterOrDigit(after.charAt(0))) return false;
   if (text.trim() === '.' && TITLE_ABBREVIATION.test(before)) return false;
   return !INLINE_ABBREVIATION.test(before) || CAPITALIZED_WORD.test(after);
 }
@@ -55,11 +58,11 @@ export function createDelimiterScanner(options: SplitOptions): (lineText: string
   const delimiter = new RegExp(`[${DEFAULT_DELIMITERS}${periods}${spaces}]`, 'g');
 
   return (lineText) => {
-    const resolveBoundary = createBoundaryResolver(lineText);
+    const { skipTrailing } = createTrailingScanner(lineText);
     const offsets: number[] = [];
     delimiter.lastIndex = LIST_NUMBER.exec(lineText)?.[0].length ?? 0;
     for (let match = delimiter.exec(lineText); match; match = delimiter.exec(lineText)) {
-      const end = resolveBoundary(match.index + 1);
+      const end = skipTrailing(match.index + 1);
       const run = {
         before: lineText.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index),
         text: lineText.slice(match.index, end),

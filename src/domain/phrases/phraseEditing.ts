@@ -7,7 +7,7 @@ import { isInsideRange } from '@/domain/text/ranges';
 import { setManualBoundaries } from './manualBoundaries';
 import { isBodyPhrase } from './splitPhrases';
 import { syncPhrases } from './syncPhrases';
-import { type BoundaryResolver, createBoundaryResolver } from './trailingCharacters';
+import { createTrailingScanner } from './trailingCharacters';
 
 const WORD_END = /[\p{Script=Latin}0-9０-９]['’.,．，-]?$/u;
 const WORD_START = /^-?[\p{Script=Latin}0-9０-９]/u;
@@ -24,14 +24,17 @@ function isWordBoundary(text: string, offset: number): boolean {
   return !isInsideWord && !OPENING_END.test(before) && !DEPENDENT_START.test(after);
 }
 
-/** Returns a resolver for bodyRaw offsets in the line of `phrase`. */
-function createLineResolver(document: BookDocument, phrase: Phrase): BoundaryResolver {
+/** Returns whether the character at a bodyRaw offset in the line of `phrase` is a trailing one. */
+function createTrailingPredicate(
+  document: BookDocument,
+  phrase: Phrase,
+): (offset: number) => boolean {
   const linePhrases = document.phrases.filter(
     ({ paragraphIndex }) => paragraphIndex === phrase.paragraphIndex,
   );
   const lineStart = linePhrases[0]?.start ?? 0;
-  const resolveBoundary = createBoundaryResolver(linePhrases.map(({ text }) => text).join(''));
-  return (offset) => lineStart + resolveBoundary(offset - lineStart);
+  const { isTrailing } = createTrailingScanner(linePhrases.map(({ text }) => text).join(''));
+  return (offset) => isTrailing(offset - lineStart);
 }
 
 /** Returns the ascending bodyRaw offsets that split `phrase` into two spoken phrases. */
@@ -41,10 +44,10 @@ export function getSplitOffsets(document: BookDocument, phrase: Phrase): number[
   let graphemeEnd = phrase.start;
   const graphemeEnds = graphemes.map((grapheme) => (graphemeEnd += grapheme.length));
   const rubySpans = getFieldSpans(document, 'bodyRaw');
-  const resolveBoundary = createLineResolver(syncPhrases(document), phrase);
+  const isTrailing = createTrailingPredicate(syncPhrases(document), phrase);
   return graphemeEnds
     .slice(graphemes.findIndex(hasLetterOrDigit), graphemes.findLastIndex(hasLetterOrDigit))
-    .filter((offset) => resolveBoundary(offset) === offset && !isInsideRange(rubySpans, offset))
+    .filter((offset) => !isTrailing(offset) && !isInsideRange(rubySpans, offset))
     .filter((offset) => isWordBoundary(document.book.bodyRaw, offset));
 }
 

@@ -6,7 +6,7 @@ import { findNonBlankLines, type Line } from '@/domain/text/lines';
 import { isInsideRange } from '@/domain/text/ranges';
 
 import { createDelimiterScanner } from './delimiterBoundaries';
-import { createBoundaryResolver } from './trailingCharacters';
+import { createTrailingScanner } from './trailingCharacters';
 
 const OPENING_BRACKET = /[\p{Ps}\p{Pi}]/u;
 const CLOSING_BRACKET = /[\p{Pe}\p{Pf}]/u;
@@ -53,9 +53,9 @@ function selectLineItems<Item>(
 export function resolveLineBoundaries(line: Line, boundaries: ManualBoundary[]): ManualBoundary[] {
   const lineBoundaries = selectLineItems(line, boundaries, (boundary) => boundary.offset);
   if (lineBoundaries.length === 0) return [];
-  const resolveBoundary = createBoundaryResolver(line.text);
+  const { skipTrailing } = createTrailingScanner(line.text);
   return lineBoundaries.map(({ offset, kind }) => ({
-    offset: line.start + resolveBoundary(offset - line.start),
+    offset: line.start + skipTrailing(offset - line.start),
     kind,
   }));
 }

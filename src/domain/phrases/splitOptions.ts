@@ -6,7 +6,7 @@ import { createDelimiterScanner, type SplitOptions } from './delimiterBoundaries
 import { getClipsByPhraseId } from './spokenPhrases';
 import { syncPhrases } from './syncPhrases';
 
-/** Code units that `shouldSuggestPeriods` examines, so that it can run on every keystroke. */
+/** Code units that `shouldSuggestPeriods` examines, so that its cost is constant. */
 const SUGGESTION_SAMPLE_LENGTH = 2000;
 
 /** Changes the split options and returns a synced document. */

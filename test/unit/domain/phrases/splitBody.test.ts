@@ -45,6 +45,18 @@ describe('default delimiters', () => {
     ],
     ['needs no clip for a rule typed with long vowel marks', 'はじめ。\nーーーー', ['はじめ。']],
     ['ignores CRLF and padding lines', '\r\nいち\r\n\r\nに\r\n　\r\n\r\n', ['いち', 'に']],
+    ['keeps a dash with the preceding phrase', '（そうか。――）と', ['（そうか。――）', 'と']],
+    [
+      'keeps symbols before a closing bracket with their phrase',
+      '（やった！♪）と',
+      ['（やった！♪）', 'と'],
+    ],
+    ['keeps a minus sign with its number', 'きおんは、-5ど', ['きおんは、', '-5ど']],
+    [
+      'takes the first of two ” for an opening quote',
+      'いった。”はい。”と',
+      ['いった。', '”はい。”', 'と'],
+    ],
     ['joins an emoji to the preceding phrase', '𠮟られた。😢', ['𠮟られた。😢']],
     [
       'joins a silence that opens a quotation to that quotation',
@@ -92,6 +104,9 @@ describe('also periods', () => {
       'Well... maybe. Yes!',
       ['Well... maybe.', 'Yes!'],
     ],
+    ['does not split at an ellipsis directly before a letter', 'I...I see.', ['I...I see.']],
+    ['does not split before a possessive', "Tom Jr.'s dog ran.", ["Tom Jr.'s dog ran."]],
+    ['keeps a slash with the preceding answer', 'Yes. / No.', ['Yes. /', 'No.']],
     ['splits at an ellipsis before a capital', 'Well . . . Maybe.', ['Well . . .', 'Maybe.']],
     [
       'keeps curly quotes with their text',
@@ -127,6 +142,19 @@ describe('also spaces', () => {
     const document = createDocument('　ある　ひ、　うさぎが　きました。', { splitOnSpace: true });
 
     expect(getPhraseTexts(document)).toEqual(['ある', 'ひ、', 'うさぎが', 'きました。']);
+  });
+
+  test.each(['1.', '(1)', '1)', '（１）', '①'])(
+    'does not split after list number %s',
+    (listNumber) => {
+      const document = createDocument(`${listNumber} Stand up`, { splitOnSpace: true });
+
+      expect(getPhraseTexts(document)).toEqual([`${listNumber} Stand`, 'up']);
+    },
+  );
+
+  test('keeps a leading decimal point with its number', () => {
+    expect(getPhraseTexts(createDocument('Add .5', { splitOnSpace: true }))).toEqual(['Add', '.5']);
   });
 
   test('does not split inside a ruby span', () => {
