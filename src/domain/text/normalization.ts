@@ -16,7 +16,26 @@ const SPECIAL_SPACE = /[\xa0\u2000-\u200a\u202f\u205f]/g;
 /** NFC is limited to these, because it also replaces the compatibility ideographs used in names. */
 const DECOMPOSED_CHARACTER = /[ぁ-ヾ][\u3099-\u309a]|[A-Za-z\xc0-\u024f][\u0300-\u036f]+/g;
 /** Text copied from a PDF has Kangxi radicals in place of kanji, and ligatures such as U+FB01. */
-const PRESENTATION_FORM = /[\u2f00-\u2fd5\ufb00-\ufb06]/g;
+const PRESENTATION_FORM = /[\u2e80-\u2fd5\ufb00-\ufb06]/g;
+/** The radicals that fonts share with common kanji, but that have no NFKC mapping. */
+const KANJI_BY_RADICAL: Record<string, string> = {
+  '\u2ea0': '民',
+  '\u2ec4': '西',
+  '\u2ed1': '長',
+  '\u2ed8': '青',
+  '\u2edd': '食',
+  '\u2ee4': '鬼',
+  '\u2ee8': '麦',
+  '\u2ee9': '黄',
+  '\u2eeb': '斉',
+  '\u2eed': '歯',
+  '\u2eef': '竜',
+  '\u2ef2': '亀',
+};
+
+function getOrdinaryForm(presentationForm: string): string {
+  return KANJI_BY_RADICAL[presentationForm] ?? presentationForm.normalize('NFKC');
+}
 
 /** Returns the normalization steps in order; each one reads the output of the one before. */
 export function getNormalizationSteps(options: { isMultiline: boolean }): ReplacementFinder[] {
@@ -25,7 +44,7 @@ export function getNormalizationSteps(options: { isMultiline: boolean }): Replac
     (text) => findDeletions(text, INVISIBLE_RUN),
     (text) => findReplacements(text, LINE_BREAK, () => (options.isMultiline ? '\n' : ' ')),
     (text) => findReplacements(text, SPECIAL_SPACE, () => ' '),
-    (text) => findReplacements(text, PRESENTATION_FORM, (form) => form.normalize('NFKC')),
+    (text) => findReplacements(text, PRESENTATION_FORM, getOrdinaryForm),
     (text) => findDeletions(text, REDUNDANT_JOINER),
     (text) => findReplacements(text, DECOMPOSED_CHARACTER, (sequence) => sequence.normalize('NFC')),
   ];

@@ -13,9 +13,9 @@ const LEGEND_SOURCE = String.raw`(?:-{20,}\n+)?(?:[【［《](?:テキスト中�
 
 const TITLE_LINES = new RegExp(TITLE_LINES_SOURCE, 'g');
 const LEGEND = new RegExp(`^${LEGEND_SOURCE}`, 'gm');
-/** Stops at the closing credit, so that a second story pasted after the first is kept. */
+/** Stops at the closing credit, or else at a blank line, so that text added after it is kept. */
 const COLOPHON =
-  /\n(?:(?:翻訳の)?底本(?:・初出)?[：:]|.{0,20}日青空文庫公開)[^]*?(?:ボランティアの皆さんです。|$)/g;
+  /\n(?:(?:翻訳の)?底本(?:・初出)?[：:]|.{0,20}日青空文庫公開)(?:[^]{0,3000}?ボランティアの皆さんです。|.*(?:\n.+)*\n?)/g;
 const NOTE_LINE = new RegExp(String.raw`^[ \u3000]*(?:${NOTE_SOURCE})+\n`, 'gm');
 /** The first alternative consumes the notes that describe a ※, which are resolved later. */
 const NOTE = new RegExp(`※${NOTE_SOURCE}|${NOTE_SOURCE}`, 'g');

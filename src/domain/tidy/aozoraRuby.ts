@@ -23,7 +23,7 @@ const KANJI = /\p{Script=Han}/u;
 /** Without a marker, the base is the preceding run of one script. */
 const SCRIPT_RUN = new RegExp(
   [
-    String.raw`(?:※${NOTE_SOURCE}|[\p{Script=Han}\p{M}〆ヶ※])+`,
+    String.raw`(?:※${NOTE_SOURCE}|[\p{Script=Han}\p{M}〆ヵヶ※])+`,
     '(?:[ぁ-ゞー]|／″?＼)+',
     '[ァ-ヺー-ヾ]+',
     String.raw`[\p{Lu}\p{Ll}\p{N}][\p{Lu}\p{Ll}\p{N}'’.-]*`,

@@ -7,8 +7,9 @@ import {
 /** The header is removed from its own first line, so text that the author put above it is kept. */
 const HEADER =
   /^(?:(?:The )?Project Gutenberg[^]{0,3000}?)?\*{3} ?START OF TH(?:E|IS) PROJECT GUTENBERG[^*]*\*{3}\s*(?:Produced by(?:.+\n)+\n*)?/gm;
+/** Stops at the last sentence of the licence, so that text added after it is kept. */
 const FOOTER =
-  /^(?:End of (?:the |this )?Project Gutenberg|\*{3} ?END OF TH(?:E|IS) PROJECT GUTENBERG)[^]*/gim;
+  /^(?:End of (?:the |this )?Project Gutenberg|\*{3} ?END OF TH(?:E|IS) PROJECT GUTENBERG)(?:[^]*?about\s+new\s+eBooks\.|[^]*)/gim;
 
 /** A caption can span lines and contain one level of brackets. */
 const ILLUSTRATION_SOURCE = String.raw`\[Illustrations?\b(?:[^[\]]|\[[^[\]]*\])*\]`;

@@ -20,7 +20,7 @@ import { convertRubyNotation, hasRubyNotation } from './aozoraRuby';
 import { GUTENBERG_NOTE_STEPS } from './gutenbergNotes';
 import { findHardWraps } from './hardWraps';
 
-export type TidyIssue = 'aozoraNotation' | 'gutenbergNotation' | 'hardWraps';
+type TidyIssue = 'aozoraNotation' | 'gutenbergNotation' | 'hardWraps';
 
 /** A ※ that stands for a character the source could not encode. */
 export interface MissingCharacter {
@@ -32,7 +32,7 @@ export interface MissingCharacter {
   excerpt: string;
 }
 
-export interface TidyResult {
+interface TidyResult {
   document: BookDocument;
   addedRubyCount: number;
   joinedLineCount: number;

@@ -23,6 +23,7 @@ const JAPANESE_WIDTH_TOLERANCE = 4;
 const MIN_STANZA_LINE_COUNT = 3;
 
 const WIDE_CHARACTER = /[\u2e80-\ud7ff\uf900-\uff60…―]/g;
+const SPACED_KANA = /[ぁ-ヾ] [ぁ-ヾ一-鿿]/;
 const CAPITALIZED_LINE = /^[\s"'“‘(_]*\p{Lu}/u;
 const LIST_ITEM = /^\s*(?:[0-9０-９]+[.．)）]|[・•●○]|[*-] |[A-Z][a-z]*: )/;
 
@@ -32,6 +33,12 @@ export function getLineWidth(line: string): number {
 
 function getIndentLength(line: string): number {
   return line.length - line.trimStart().length;
+}
+
+/** A trailing space separates words in spaced-out kana. A PDF also adds U+0020 to unspaced lines. */
+function getJapaneseSeparator(line: string): string {
+  if (line.endsWith('\u3000')) return '\u3000';
+  return line.endsWith(' ') && SPACED_KANA.test(line) ? ' ' : '';
 }
 
 export const LATIN_WRAP_RULES: WrapRules = {
@@ -53,8 +60,7 @@ export const LATIN_WRAP_RULES: WrapRules = {
 };
 
 export const JAPANESE_WRAP_RULES: WrapRules = {
-  // A trailing space separates words in spaced-out kana.
-  getSeparator: (line) => (line.endsWith('\u3000') ? '\u3000' : ''),
+  getSeparator: getJapaneseSeparator,
   minWrapWidth: 36,
   isOwnScript: hasKanaOrKanji,
   isMidSentence: (line, nextLine) => /[ぁ-ヾ一-鿿々]\s*$/.test(line) && /^[^\s「『]/.test(nextLine),

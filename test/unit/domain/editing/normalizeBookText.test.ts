@@ -43,6 +43,10 @@ test('replaces the radicals and ligatures of text copied from a PDF', () => {
   expect(normalizeBookText(createDocument('\u2f2d \ufb01sh')).book.bodyRaw).toBe('山 fish');
 });
 
+test('replaces a radical that has no NFKC mapping', () => {
+  expect(normalizeBookText(createDocument('校\u2ed1')).book.bodyRaw).toBe('校長');
+});
+
 test('puts the title, author and heading on one line each', () => {
   const document = createDocument('', { title: 'a\nb', author: 'c\r\nd', heading: 'e\nf' });
 

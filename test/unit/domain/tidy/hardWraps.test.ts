@@ -41,6 +41,22 @@ test('joins wrapped Japanese lines without a space', () => {
   expect(tidyLines(JAPANESE_LINES)).toEqual([JAPANESE_LINES.join('')]);
 });
 
+test('drops the trailing spaces that a PDF adds to Japanese lines', () => {
+  expect(tidyLines(JAPANESE_LINES.map((line) => `${line} `))).toEqual([
+    `${JAPANESE_LINES.join('')} `,
+  ]);
+});
+
+test('keeps the half-width space between wrapped words of spaced-out kana', () => {
+  const lines = [
+    'ある あさ ちいさな きつねが かわの そばで ',
+    'あかい みを みつけて それを くちに くわえ ',
+    'もりへ かえりました。',
+  ];
+
+  expect(tidyLines(lines)).toEqual([lines.join('')]);
+});
+
 test('ends a paragraph at a short line', () => {
   expect(tidyLines([...ENGLISH_LINES, ...ENGLISH_LINES])).toHaveLength(2);
 });

@@ -17,6 +17,7 @@ describe('Aozora ruby', () => {
     ['covers mixed scripts after a marker', '｜赤い実《あかいみ》', ['赤い実:あかいみ']],
     ['stops at the previous reading', '或《ある》朝《あさ》', ['或:ある', '朝:あさ']],
     ['includes an iteration mark', 'あの山々《やまやま》', ['山々:やまやま']],
+    ['includes a small counter kana', 'あと一ヵ月《いっかげつ》', ['一ヵ月:いっかげつ']],
     ['includes a supplementary kanji', 'を𠮟《しか》る', ['𠮟:しか']],
     ['covers a Latin word', 'これは cat《キャット》', ['cat:キャット']],
     ['reaches across a note', '森［＃「森」に傍点］《もり》', ['森:もり']],
@@ -102,6 +103,16 @@ describe('Project Gutenberg notation', () => {
   ])('removes %s', (_title, bodyRaw, expectedBody) => {
     expect(tidyBody(bodyRaw)).toBe(expectedBody);
   });
+});
+
+test.each([
+  ['a colophon without its closing credit', COLOPHON],
+  [
+    'a Project Gutenberg licence',
+    '\n*** END OF THE PROJECT GUTENBERG EBOOK\nHear about new eBooks.',
+  ],
+])('keeps text that the author added after %s', (_title, footer) => {
+  expect(tidyBody(`むかし。${footer}\nしつもん。`)).toMatch(/^むかし。\n+しつもん。$/);
 });
 
 describe('detection', () => {
