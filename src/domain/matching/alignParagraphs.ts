@@ -10,92 +10,85 @@ export interface Passage {
   newPhrases: KeyedPhrase[];
 }
 
+type PassageListener = (passage: Passage) => void;
+
 interface Paragraph {
   key: string;
   phrases: KeyedPhrase[];
 }
 
+/** The paragraphs between two unchanged ones, before and after an edit. */
+interface Hunk {
+  deleted: Paragraph[];
+  inserted: Paragraph[];
+}
+
 function groupParagraphs(bookPhrases: KeyedPhrase[]): Paragraph[] {
-  const groups = groupItems(bookPhrases, ({ phrase }) => phrase.paragraphIndex);
-  return Array.from(groups.values(), (phrases) => {
-    const field = phrases[0] && getPhraseField(phrases[0].phrase);
-    const text = phrases.map((phrase) => phrase.matchKey).join('');
-    return { key: `${field}:${removeSpaces(text)}`, phrases };
+  const paragraphs: Paragraph[] = [];
+  let startIndex = 0;
+  bookPhrases.forEach(({ phrase }, index) => {
+    if (bookPhrases[index + 1]?.phrase.paragraphIndex === phrase.paragraphIndex) return;
+    const phrases = bookPhrases.slice(startIndex, index + 1);
+    const text = phrases.map(({ matchKey }) => matchKey).join('');
+    paragraphs.push({ key: removeSpaces(`${getPhraseField(phrase)}:${text}`), phrases });
+    startIndex = index + 1;
   });
+  return paragraphs;
 }
 
-/** The same paragraphs of a book before and after an edit. */
-interface Section {
-  oldParagraphs: Paragraph[];
-  newParagraphs: Paragraph[];
-}
-
-function diffParagraphs({ oldParagraphs, newParagraphs }: Section): {
-  unchangedSections: Section[];
-  changedSections: Section[];
-} {
-  const getKey = (paragraph: Paragraph): string => paragraph.key;
-  const indexPairs = alignSequences(oldParagraphs.map(getKey), newParagraphs.map(getKey));
+function diffParagraphs(book: Passage, onUnchanged: PassageListener): Hunk[] {
+  const oldParagraphs = groupParagraphs(book.oldPhrases);
+  const newParagraphs = groupParagraphs(book.newPhrases);
+  const hunks: Hunk[] = [];
   let oldStart = 0;
   let newStart = 0;
-  function takeSection(oldEnd: number, newEnd: number): Section {
-    const section = {
-      oldParagraphs: oldParagraphs.slice(oldStart, oldEnd),
-      newParagraphs: newParagraphs.slice(newStart, newEnd),
-    };
-    oldStart = oldEnd;
-    newStart = newEnd;
-    return section;
-  }
-
-  const unchangedSections: Section[] = [];
-  const changedSections: Section[] = [];
+  const getKey = (paragraph: Paragraph): string => paragraph.key;
+  const indexPairs = alignSequences(oldParagraphs.map(getKey), newParagraphs.map(getKey));
   for (const { oldIndex, newIndex } of indexPairs) {
-    if (oldIndex > oldStart || newIndex > newStart)
-      changedSections.push(takeSection(oldIndex, newIndex));
-    unchangedSections.push(takeSection(oldIndex + 1, newIndex + 1));
+    if (oldIndex > oldStart || newIndex > newStart) {
+      hunks.push({
+        deleted: oldParagraphs.slice(oldStart, oldIndex),
+        inserted: newParagraphs.slice(newStart, newIndex),
+      });
+    }
+    onUnchanged({
+      oldPhrases: oldParagraphs[oldIndex]?.phrases ?? [],
+      newPhrases: newParagraphs[newIndex]?.phrases ?? [],
+    });
+    oldStart = oldIndex + 1;
+    newStart = newIndex + 1;
   }
-  changedSections.push(takeSection(oldParagraphs.length, newParagraphs.length));
-  return { unchangedSections, changedSections };
+  hunks.push({ deleted: oldParagraphs.slice(oldStart), inserted: newParagraphs.slice(newStart) });
+  return hunks;
 }
 
-/** A diff reports a moved paragraph as one deletion and one insertion of the same text. */
-function findMovedSections(changedSections: Section[]): Section[] {
-  const deletedParagraphs = changedSections.flatMap((section) => section.oldParagraphs);
-  const insertedParagraphs = changedSections.flatMap((section) => section.newParagraphs);
+/** A diff reports a moved paragraph as a deletion and an insertion. Returns both versions of each. */
+function pairMovedParagraphs(hunks: Hunk[], onUnchanged: PassageListener): Set<Paragraph> {
+  const deletedParagraphs = hunks.flatMap((hunk) => hunk.deleted);
   const deletedByKey = groupItems(deletedParagraphs.reverse(), (paragraph) => paragraph.key);
-  return insertedParagraphs.flatMap((newParagraph) => {
+  const movedParagraphs = new Set<Paragraph>();
+  for (const newParagraph of hunks.flatMap((hunk) => hunk.inserted)) {
     const oldParagraph = deletedByKey.get(newParagraph.key)?.pop();
-    return oldParagraph ? { oldParagraphs: [oldParagraph], newParagraphs: [newParagraph] } : [];
-  });
-}
-
-function createPassage(section: Section, excludedParagraphs?: Set<Paragraph>): Passage {
-  const getPhrases = (paragraph: Paragraph): KeyedPhrase[] =>
-    excludedParagraphs?.has(paragraph) ? [] : paragraph.phrases;
-  return {
-    oldPhrases: section.oldParagraphs.flatMap(getPhrases),
-    newPhrases: section.newParagraphs.flatMap(getPhrases),
-  };
+    if (!oldParagraph) continue;
+    onUnchanged({ oldPhrases: oldParagraph.phrases, newPhrases: newParagraph.phrases });
+    movedParagraphs.add(oldParagraph).add(newParagraph);
+  }
+  return movedParagraphs;
 }
 
 /** Divides `book` into paragraphs with unchanged text, moved or not, and the passages between. */
-export function alignParagraphs(book: Passage): {
-  unchangedPassages: Passage[];
-  changedPassages: Passage[];
-} {
-  const { unchangedSections, changedSections } = diffParagraphs({
-    oldParagraphs: groupParagraphs(book.oldPhrases),
-    newParagraphs: groupParagraphs(book.newPhrases),
-  });
-  const movedSections = findMovedSections(changedSections);
-  const movedParagraphs = new Set(
-    movedSections.flatMap((section) => section.oldParagraphs.concat(section.newParagraphs)),
-  );
-  return {
-    unchangedPassages: unchangedSections
-      .concat(movedSections)
-      .map((section) => createPassage(section)),
-    changedPassages: changedSections.map((section) => createPassage(section, movedParagraphs)),
-  };
+export function alignParagraphs(
+  book: Passage,
+  { onUnchanged, onChanged }: { onUnchanged: PassageListener; onChanged: PassageListener },
+): void {
+  const hunks = diffParagraphs(book, onUnchanged);
+  const movedParagraphs = pairMovedParagraphs(hunks, onUnchanged);
+  const getUnmovedPhrases = (paragraph: Paragraph): KeyedPhrase[] =>
+    movedParagraphs.has(paragraph) ? [] : paragraph.phrases;
+  for (const { deleted, inserted } of hunks) {
+    onChanged({
+      oldPhrases: deleted.flatMap(getUnmovedPhrases),
+      newPhrases: inserted.flatMap(getUnmovedPhrases),
+    });
+  }
 }

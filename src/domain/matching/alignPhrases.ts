@@ -44,7 +44,8 @@ function pairByDiff({ oldPhrases, newPhrases }: Passage, onPair: PairListener): 
  * diff of phrases cannot tell which of two paragraphs with the same opening phrase was deleted.
  */
 export function alignPhrases(book: Passage, onPair: PairListener): void {
-  const { unchangedPassages, changedPassages } = alignParagraphs(book);
-  unchangedPassages.forEach((passage) => pairByOffset(passage, onPair));
-  changedPassages.forEach((passage) => pairByDiff(passage, onPair));
+  alignParagraphs(book, {
+    onUnchanged: (passage) => pairByOffset(passage, onPair),
+    onChanged: (passage) => pairByDiff(passage, onPair),
+  });
 }

@@ -22,8 +22,8 @@ function getMatchKeys(phrases: Phrase[]): string[] {
     .replace(IGNORED_CHARACTER, '')
     .normalize('NFKC')
     .replace(/[^\S\n]+/g, ' ')
-    .split('\n')
-    .map((key) => key.trim());
+    .replace(/^ | $/gm, '')
+    .split('\n');
 }
 
 export function createKeyedPhrases(phrases: Phrase[]): KeyedPhrase[] {
@@ -39,5 +39,5 @@ export function createKeyedPhrases(phrases: Phrase[]): KeyedPhrase[] {
 
 /** Keys are trimmed, so only their text without spaces is independent of the phrase boundaries. */
 export function removeSpaces(matchKey: string): string {
-  return matchKey.replaceAll(' ', '');
+  return matchKey.replace(/ /g, '');
 }

@@ -26,8 +26,9 @@ function detachClips(
 }
 
 /**
- * Replaces the phrases of `document` with `phrases`. A phrase that is unchanged, or that has the
- * text of a detached clip, takes its previous id, so the `phraseId` of a clip never changes.
+ * Matches the clips of `document` to the newly split `phrases`. A phrase that is unchanged, or that
+ * has the text of a detached clip, takes its previous id, so the `phraseId` of a clip never changes.
+ * The ids are assigned in place, which avoids a copy of every phrase.
  */
 export function matchClips(
   document: BookDocument,
@@ -36,29 +37,27 @@ export function matchClips(
   const oldPhrases = createKeyedPhrases(document.phrases);
   const newPhrases = createKeyedPhrases(phrases);
 
-  const previousIds = new Array<string | null>(newPhrases.length).fill(null);
-  const isRetained = new Array<boolean>(oldPhrases.length).fill(false);
+  const isOldPaired = new Array<boolean>(oldPhrases.length).fill(false);
+  const isNewPaired = new Array<boolean>(newPhrases.length).fill(false);
   alignPhrases({ oldPhrases, newPhrases }, (oldPhrase, newPhrase) => {
-    previousIds[newPhrase.index] = oldPhrase.id;
-    isRetained[oldPhrase.index] = true;
+    newPhrase.id = oldPhrase.id;
+    isOldPaired[oldPhrase.index] = true;
+    isNewPaired[newPhrase.index] = true;
   });
 
-  const removedPhrases = oldPhrases.filter(({ phrase }) => !isRetained[phrase.index]);
+  const removedPhrases = oldPhrases.filter(({ phrase }) => !isOldPaired[phrase.index]);
   const addedPhrases = newPhrases.filter(
-    ({ phrase }) => phrase.isSpoken && previousIds[phrase.index] === null,
+    ({ phrase }) => phrase.isSpoken && !isNewPaired[phrase.index],
   );
   const { clips, detachedClips } = detachClips(document, removedPhrases);
   const assignments = reattachClips(detachedClips, addedPhrases);
   assignments.forEach(({ phrase }, { clip }) => {
-    previousIds[phrase.index] = clip.phraseId;
+    phrase.id = clip.phraseId;
     clips.push(clip);
   });
 
   return {
-    phrases: phrases.map((phrase) => {
-      const id = previousIds[phrase.index];
-      return id ? { ...phrase, id } : phrase;
-    }),
+    phrases,
     clips,
     detachedClips: detachedClips.filter((detachedClip) => !assignments.has(detachedClip)),
   };

@@ -5,9 +5,9 @@ import type { KeyedPhrase, PhraseContext } from './keyedPhrases';
 
 /** From the most specific context to the least. A match key never contains a line break. */
 const CONTEXT_KEY_GETTERS: ((context: PhraseContext) => string)[] = [
-  (context) => `${context.previousMatchKey}\n${context.matchKey}\n${context.nextMatchKey}`,
-  (context) => `${context.matchKey}\n${context.nextMatchKey}`,
-  (context) => `${context.previousMatchKey}\n${context.matchKey}`,
+  (context) => `${context.previousMatchKey}\n${context.nextMatchKey}`,
+  (context) => context.nextMatchKey,
+  (context) => context.previousMatchKey,
   (context) => context.matchKey,
 ];
 
@@ -33,30 +33,40 @@ function selectNearest<Candidate extends PhraseContext>(
   });
 }
 
+/** Adds pairs of `clips` and `phrases`, which all have the same text, to `assignments`. */
+function assignByContext(
+  clips: DetachedClip[],
+  phrases: KeyedPhrase[],
+  assignments: Map<DetachedClip, KeyedPhrase>,
+): void {
+  let unassignedClips = [...clips].sort((left, right) => left.phraseStart - right.phraseStart);
+  const unassignedPhrases = new Set(phrases);
+  for (const getContextKey of CONTEXT_KEY_GETTERS) {
+    if (unassignedClips.length === 0) return;
+    const phraseGroups = groupItems(Array.from(unassignedPhrases), getContextKey);
+    groupItems(unassignedClips, getContextKey).forEach((clipGroup, contextKey) => {
+      const nearestPhrases = selectNearest(phraseGroups.get(contextKey) ?? [], clipGroup);
+      selectNearest(clipGroup, nearestPhrases).forEach((clip, index) => {
+        const phrase = nearestPhrases[index];
+        if (!phrase) return;
+        assignments.set(clip, phrase);
+        unassignedPhrases.delete(phrase);
+      });
+    });
+    unassignedClips = unassignedClips.filter((clip) => !assignments.has(clip));
+  }
+}
+
 /** Assigns detached clips to those of `addedPhrases` that have their text. */
 export function reattachClips(
   detachedClips: DetachedClip[],
   addedPhrases: KeyedPhrase[],
 ): Map<DetachedClip, KeyedPhrase> {
   const assignments = new Map<DetachedClip, KeyedPhrase>();
-  const addedKeys = new Set(addedPhrases.map((phrase) => phrase.matchKey));
-  let clips = detachedClips
-    .filter((clip) => addedKeys.has(clip.matchKey))
-    .sort((left, right) => left.phraseStart - right.phraseStart);
-
-  for (const getContextKey of CONTEXT_KEY_GETTERS) {
-    if (clips.length === 0) break;
-    const assignedPhrases = new Set(assignments.values());
-    const unassignedPhrases = addedPhrases.filter((phrase) => !assignedPhrases.has(phrase));
-    const phraseGroups = groupItems(unassignedPhrases, getContextKey);
-    groupItems(clips, getContextKey).forEach((clipGroup, contextKey) => {
-      const phrases = selectNearest(phraseGroups.get(contextKey) ?? [], clipGroup);
-      selectNearest(clipGroup, phrases).forEach((clip, index) => {
-        const phrase = phrases[index];
-        if (phrase) assignments.set(clip, phrase);
-      });
-    });
-    clips = clips.filter((clip) => !assignments.has(clip));
-  }
+  const clipsByKey = groupItems(detachedClips, (clip) => clip.matchKey);
+  const candidates = addedPhrases.filter((phrase) => clipsByKey.has(phrase.matchKey));
+  groupItems(candidates, (phrase) => phrase.matchKey).forEach((phrases, matchKey) => {
+    assignByContext(clipsByKey.get(matchKey) ?? [], phrases, assignments);
+  });
   return assignments;
 }
