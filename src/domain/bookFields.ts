@@ -6,8 +6,8 @@ import { hasLineBreak } from './text/lines';
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_AUTHOR_LENGTH = 100;
 
-export type BookFieldName = TextFieldName | 'author';
-export type FieldError = 'required' | 'tooLong' | 'multiline';
+type BookFieldName = TextFieldName | 'author';
+type FieldError = 'required' | 'tooLong' | 'multiline';
 
 interface FieldRule {
   isRequired: boolean;

@@ -9,13 +9,12 @@ import { FIELD_RULES } from '@/domain/bookFields';
 import { getFieldSpans, replaceFieldSpans } from '@/domain/ruby/fieldSpans';
 import { normalizeText } from '@/domain/text/normalization';
 import { clampRange } from '@/domain/text/ranges';
-import { applyReplacements, type Replacement } from '@/domain/text/replacements';
-
-import { inferReplacement } from './inferReplacement';
+import { applyReplacements, getLengthChange, type Replacement } from '@/domain/text/replacements';
 
 export const FULL_WIDTH_SPACE = '\u3000';
 
-function shiftSpans(spans: RubySpan[], edit: TextRange, shift: number): RubySpan[] {
+function shiftSpans(spans: RubySpan[], edit: Replacement): RubySpan[] {
+  const shift = getLengthChange(edit);
   return spans
     .filter((span) => span.end <= edit.start || span.start >= edit.end)
     .map((span) =>
@@ -23,38 +22,28 @@ function shiftSpans(spans: RubySpan[], edit: TextRange, shift: number): RubySpan
     );
 }
 
-function shiftBoundaries(
-  boundaries: ManualBoundary[],
-  edit: TextRange,
-  shift: number,
-): ManualBoundary[] {
+/** Shifts the `boundaries` after `edit`, and drops those inside it. */
+export function shiftBoundaries(boundaries: ManualBoundary[], edit: Replacement): ManualBoundary[] {
+  const shift = getLengthChange(edit);
   return boundaries
     .filter(({ offset }) => offset <= edit.start || offset >= edit.end)
     .map(({ offset, kind }) => ({ offset: offset <= edit.start ? offset : offset + shift, kind }));
 }
 
 /** Shifts the ruby spans and manual boundaries after `edit`, and drops those that it touches. */
-function editField(document: BookDocument, field: TextFieldName, edit: Replacement): BookDocument {
-  const shift = edit.text.length - (edit.end - edit.start);
+export function editField(
+  document: BookDocument,
+  field: TextFieldName,
+  edit: Replacement,
+): BookDocument {
+  if (edit.start === edit.end && edit.text === '') return document;
   const book = { ...document.book, [field]: applyReplacements(document.book[field], [edit]) };
   const manualBoundaries =
     field === 'bodyRaw'
-      ? shiftBoundaries(document.manualBoundaries, edit, shift)
+      ? shiftBoundaries(document.manualBoundaries, edit)
       : document.manualBoundaries;
-  const spans = shiftSpans(getFieldSpans(document, field), edit, shift);
+  const spans = shiftSpans(getFieldSpans(document, field), edit);
   return replaceFieldSpans({ ...document, book, manualBoundaries }, field, spans);
-}
-
-/** Applies a keystroke. `nextText` is stored as typed, and the phrases are not split again. */
-export function applyTextChange(
-  document: BookDocument,
-  field: TextFieldName,
-  nextText: string,
-  previousSelection: TextRange,
-): BookDocument {
-  const previousText = document.book[field];
-  if (nextText === previousText) return document;
-  return editField(document, field, inferReplacement(previousText, nextText, previousSelection));
 }
 
 /**

@@ -39,12 +39,16 @@ export function applyReplacements(text: string, replacements: Replacement[]): st
   return parts.join('');
 }
 
+export function getLengthChange({ start, end, text }: Replacement): number {
+  return text.length - (end - start);
+}
+
 /** Maps offsets to the replaced text. An offset inside a replaced range moves to its end. */
 export function createOffsetMapper(replacements: Replacement[]): (offset: number) => number {
   let totalShift = 0;
-  const shifts = replacements.map(({ start, end, text }) => {
-    totalShift += text.length - (end - start);
-    return { start, end, totalShift };
+  const shifts = replacements.map((replacement) => {
+    totalShift += getLengthChange(replacement);
+    return { start: replacement.start, end: replacement.end, totalShift };
   });
   return (offset) => {
     const count = findPartitionPoint(

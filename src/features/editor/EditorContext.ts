@@ -13,7 +13,7 @@ export function useEditorStore(): EditorStore {
 
 /**
  * `selector` runs on every keystroke, so it must be cheap. Derive anything else during rendering
- * from `settledDraft`, which does not change while the author types.
+ * from `syncedDraft`, which does not change while the author types.
  */
 export function useEditor<Value>(selector: (state: EditorState) => Value): Value {
   return useStore(useEditorStore(), selector);

@@ -9,12 +9,12 @@ import { useModalSubject } from '@/components/useModalSubject';
 import { useEditor, useEditorStore } from './EditorContext';
 
 interface LeaveGuardProps {
-  /** What to ask before leaving, while a field is invalid. */
-  question: Confirmation | null;
+  /** The dialog to show before leaving, or null while every field is valid. */
+  confirmation: Confirmation | null;
 }
 
-/** Holds back every way of leaving the screen until the edits are saved or given up. */
-export function LeaveGuard({ question }: LeaveGuardProps): ReactElement {
+/** Blocks every navigation that removes the screen until the edits are saved or discarded. */
+export function LeaveGuard({ confirmation }: LeaveGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { finishEditing, discardInvalidFields, discardUnsavedEdits } = useEditorStore().getState();
@@ -27,10 +27,10 @@ export function LeaveGuard({ question }: LeaveGuardProps): ReactElement {
     // After a double tap, the first call has left already.
     if (!navigation.isFocused()) return;
     if (isSaved) navigation.dispatch(action);
-    else askAboutFailedSave(action);
+    else openSaveFailureDialog(action);
   }
 
-  function askAboutFailedSave(action: NavigationAction): void {
+  function openSaveFailureDialog(action: NavigationAction): void {
     saveFailureDialog.openModal({
       heading: t('editor.saveFailed.heading'),
       message: t('editor.saveFailed.message'),
@@ -45,12 +45,12 @@ export function LeaveGuard({ question }: LeaveGuardProps): ReactElement {
 
   function handleLeaving(action: NavigationAction): void {
     Keyboard.dismiss();
-    if (question === null) {
+    if (confirmation === null) {
       void saveAndLeave(action);
       return;
     }
     fieldDialog.openModal({
-      ...question,
+      ...confirmation,
       stayLabel: t('editor.keepWriting'),
       onConfirm() {
         discardInvalidFields();
@@ -59,7 +59,7 @@ export function LeaveGuard({ question }: LeaveGuardProps): ReactElement {
     });
   }
 
-  usePreventRemove(hasEdits || question !== null, ({ data }) => handleLeaving(data.action));
+  usePreventRemove(hasEdits || confirmation !== null, ({ data }) => handleLeaving(data.action));
 
   return (
     <>

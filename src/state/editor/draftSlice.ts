@@ -21,10 +21,10 @@ export function createDraftSlice(
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
   let pendingWriteCount = 0;
 
-  function settleDraft(): void {
+  function syncDraft(): void {
     const stored = writer.getStoredDocument();
     const draft = getState().hasEdits ? mergeDraft(stored, getState().draft) : stored;
-    setState({ draft, settledDraft: syncPhrases(draft) });
+    setState({ draft, syncedDraft: syncPhrases(draft) });
   }
 
   async function trackWrite(write: Promise<boolean>): Promise<boolean> {
@@ -33,7 +33,7 @@ export function createDraftSlice(
     const isSaved = await write;
     pendingWriteCount -= 1;
     setState({ hasSaveFailed: !isSaved });
-    settleDraft();
+    syncDraft();
     return isSaved;
   }
 
@@ -50,6 +50,8 @@ export function createDraftSlice(
     // Dismissing the keyboard can commit text, such as an autocorrection, during the write.
     if (getState().editCount !== editCount) return finishEditing();
     setState({ hasEdits: false });
+    // Takes the normalized text, so that a late blur finds nothing to edit.
+    syncDraft();
     return true;
   }
 
@@ -72,13 +74,13 @@ export function createDraftSlice(
       (field) => changedDraft.book[field] !== draft.book[field],
     );
     if (isTextChanged) setState({ selections: {} });
-    settleDraft();
+    syncDraft();
   }
 
   function startEditing(): () => void {
     const unsubscribeLibrary = library.subscribe(() => {
-      // trackWrite settles the draft itself.
-      if (pendingWriteCount === 0) settleDraft();
+      // trackWrite syncs the draft itself.
+      if (pendingWriteCount === 0) syncDraft();
     });
     const unsubscribeLifecycle = appLifecycle.addStateListener((state) => {
       if (state === 'background') void saveDraft();
@@ -93,7 +95,7 @@ export function createDraftSlice(
 
   return {
     draft: initialDocument,
-    settledDraft: syncPhrases(initialDocument),
+    syncedDraft: syncPhrases(initialDocument),
     editCount: 0,
     hasEdits: false,
     hasSaveFailed: false,

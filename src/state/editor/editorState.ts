@@ -10,14 +10,14 @@ export interface DraftState {
   /** The stored book with the author's edits. It changes on every keystroke. */
   draft: BookDocument;
   /** `draft` at the last pause in typing, with its phrases split and its clips matched. */
-  settledDraft: BookDocument;
+  syncedDraft: BookDocument;
   editCount: number;
   /** True from the first edit until `finishEditing` succeeds. */
   hasEdits: boolean;
   hasSaveFailed: boolean;
-  /** Applies a keystroke. `settledDraft` follows after the next autosave. */
+  /** Applies a keystroke. `syncedDraft` follows after the next autosave. */
   applyKeystroke(change: DraftChange): void;
-  /** Applies any other edit. `settledDraft` follows at once. */
+  /** Applies any other edit. `syncedDraft` follows at once. */
   applyEdit(change: DraftChange): void;
   /** Resolves to false when the write fails. An invalid field keeps its stored value. */
   saveDraft(): Promise<boolean>;

@@ -1,6 +1,7 @@
 import type { TextFieldName, TextRange } from '@/domain/book';
 import { getNormalizedRange, normalizeBookText } from '@/domain/editing/normalizeBookText';
-import { applyTextChange, insertText } from '@/domain/editing/textChange';
+import { insertText } from '@/domain/editing/textChange';
+import { continueTyping, type TypingSequence } from '@/domain/editing/typingSequence';
 
 import type { EditorStore, TextEntryState } from './editorState';
 
@@ -8,6 +9,8 @@ export function createTextEntrySlice(
   { getState, setState }: EditorStore,
   initialField: TextFieldName,
 ): TextEntryState {
+  let typingSequence: TypingSequence | null = null;
+
   function getFieldSelection(field: TextFieldName): TextRange {
     const { draft, selections } = getState();
     const textLength = draft.book[field].length;
@@ -48,8 +51,11 @@ export function createTextEntrySlice(
     },
 
     typeText(field, text) {
-      const selection = getFieldSelection(field);
-      getState().applyKeystroke((draft) => applyTextChange(draft, field, text, selection));
+      const keystroke = { field, text, previousSelection: getFieldSelection(field) };
+      getState().applyKeystroke((draft) => {
+        typingSequence = continueTyping(typingSequence, draft, keystroke);
+        return typingSequence.document;
+      });
     },
 
     replaceText(range, text) {

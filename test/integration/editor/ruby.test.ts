@@ -98,6 +98,15 @@ test('moves ruby with text typed before it', async () => {
   expect((await leaveEditor(app)).rubySpans).toMatchObject([{ start: 2, end: 4 }]);
 });
 
+test('restores ruby when the deletion of the whole body is undone', async () => {
+  const app = await openBodyWithRuby();
+  await enterText('Body', '');
+
+  await enterText('Body', BODY);
+
+  expect((await leaveEditor(app)).rubySpans).toMatchObject([{ start: 0, end: 2 }]);
+});
+
 test.each([
   ['Select the kanji first, then tap Ruby', 3, 3],
   ['Part of this selection already has ruby', 1, 4],

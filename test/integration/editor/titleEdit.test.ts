@@ -38,6 +38,15 @@ describe('fields', () => {
     expect(await findButton('Next')).toBeDisabled();
   });
 
+  test('puts a pasted author on one line when the field loses focus', async () => {
+    await openTitleEdit();
+    await enterText('Author', 'Class\n3B');
+
+    fireEvent(screen.getByLabelText('Author'), 'blur');
+
+    expect(screen.getByLabelText('Author')).toHaveProp('value', 'Class 3B');
+  });
+
   test('stores every field of a new book on Back', async () => {
     const app = await startNewBook();
 

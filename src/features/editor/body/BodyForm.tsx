@@ -19,7 +19,7 @@ export function BodyForm(): ReactElement {
   const bodyRef = useRef<TextInput>(null);
   const rubySheet = useRubySheet();
   const bodyError = useFieldError('bodyRaw');
-  const question = {
+  const confirmation = {
     message: t('editor.body.requiredMessage'),
     confirmLabel: t('editor.body.leaveAsDraft'),
     onStay: () => bodyRef.current?.focus(),
@@ -33,7 +33,9 @@ export function BodyForm(): ReactElement {
       </BodyPanes>
       <BodyToolbar onRuby={rubySheet.openForSelection} />
       <RubySheet {...rubySheet.modal} />
-      <LeaveGuard question={bodyError === null ? null : { heading: bodyError, ...question }} />
+      <LeaveGuard
+        confirmation={bodyError === null ? null : { heading: bodyError, ...confirmation }}
+      />
     </>
   );
 }

@@ -12,7 +12,7 @@ export function HalfWidthBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { applyEdit } = useEditorStore().getState();
   const editWithUndo = useUndoableEdit();
-  const book = useEditor((state) => state.settledDraft.book);
+  const book = useEditor((state) => state.syncedDraft.book);
   const characters = book.direction === 'vertical' ? findHalfWidthCharacters(book) : [];
 
   function convertText(): void {

@@ -22,7 +22,7 @@ interface TextPaneProps {
 
 export function TextPane({ bodyRef, onEditSpan }: TextPaneProps): ReactElement {
   const { t } = useTranslation();
-  const { sideMargin, hasTwoPanes, isTyping, isMinimal, hasRoomForBanner } = useBodyLayout();
+  const { sideMargin, hasTwoPanes, isTyping, isMinimal, shouldShowBanner } = useBodyLayout();
   const isBodyActive = useEditor((state) => state.activeField === 'bodyRaw');
   return (
     <View style={[styles.pane, { paddingRight: sideMargin }]}>
@@ -59,7 +59,7 @@ export function TextPane({ bodyRef, onEditSpan }: TextPaneProps): ReactElement {
             style={!hasTwoPanes && { marginRight: -sideMargin }}
           />
         )}
-        <TextSuggestion isHidden={!hasRoomForBanner} />
+        <TextSuggestion isHidden={!shouldShowBanner} />
       </View>
     </View>
   );

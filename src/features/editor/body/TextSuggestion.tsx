@@ -19,7 +19,7 @@ export function TextSuggestion({ isHidden }: { isHidden: boolean }): ReactElemen
   const editor = useEditorStore();
   const editWithUndo = useUndoableEdit();
   const splitChange = useSplitChange();
-  const book = useEditor((state) => state.settledDraft.book);
+  const book = useEditor((state) => state.syncedDraft.book);
   const [tidyIssue] = useMemo(() => detectTidyIssues(book.bodyRaw), [book.bodyRaw]);
   const [isTidyDismissed, setIsTidyDismissed] = useState(false);
   const [isPeriodsDismissed, setIsPeriodsDismissed] = useState(false);

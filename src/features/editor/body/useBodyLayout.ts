@@ -12,9 +12,9 @@ const MIN_BANNER_LAYOUT_HEIGHT = 300;
 interface BodyLayout extends WindowLayout {
   /** The keyboard is up for the heading or the body. */
   isTyping: boolean;
-  /** So little height remains that the heading and the ruby chips give way to the body. */
+  /** The height above the keyboard is too small for the heading and the ruby chips. */
   isMinimal: boolean;
-  hasRoomForBanner: boolean;
+  shouldShowBanner: boolean;
 }
 
 export function useBodyLayout(): BodyLayout {
@@ -26,6 +26,6 @@ export function useBodyLayout(): BodyLayout {
     ...windowLayout,
     isTyping,
     isMinimal: isTyping && visibleHeight < MIN_FULL_LAYOUT_HEIGHT,
-    hasRoomForBanner: !isTyping || visibleHeight >= MIN_BANNER_LAYOUT_HEIGHT,
+    shouldShowBanner: !isTyping || visibleHeight >= MIN_BANNER_LAYOUT_HEIGHT,
   };
 }

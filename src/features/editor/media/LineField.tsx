@@ -30,7 +30,7 @@ interface LineFieldProps {
 export function LineField({ label, lineIndex, onChange }: LineFieldProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
-  const book = useEditor((state) => state.settledDraft.book);
+  const book = useEditor((state) => state.syncedDraft.book);
   const fieldRef = useRef<View>(null);
   const setScrollTarget = useScrollTarget();
   const [typedText, setTypedText] = useState<string | null>(null);

@@ -22,7 +22,7 @@ import { useMediaRemoval } from './useMediaRemoval';
 export function MediaSection(): ReactElement {
   const { t } = useTranslation();
   const { applyEdit } = useEditorStore().getState();
-  const document = useEditor((state) => state.settledDraft);
+  const document = useEditor((state) => state.syncedDraft);
   const isImporting = useEditor((state) => state.importProgress !== null);
   const items = getInlineMediaItems(document);
   const sheet = useModalSubject<MediaItem>();

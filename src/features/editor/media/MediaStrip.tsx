@@ -13,7 +13,7 @@ import { useEditorStore } from '@/features/editor/EditorContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook, useColors } from '@/theme/useTheme';
 
-import { MediaTile } from './MediaTile';
+import { MediaTile, TILE_INSETS } from './MediaTile';
 import { useAddMedia } from './useAddMedia';
 import type { Drag } from './useTileDrag';
 
@@ -54,7 +54,10 @@ export function MediaStrip({
   }
 
   return (
-    <View onLayout={fitSlots} style={[styles.strip, { minHeight: size }]}>
+    <View
+      onLayout={fitSlots}
+      style={[styles.strip, items.length > 0 && styles.tileInsets, { minHeight: size }]}
+    >
       {items.map((item) => (
         <MediaTile
           key={item.id}
@@ -96,6 +99,13 @@ export function MediaStrip({
 
 const useStyles = createStylesHook((colors) => ({
   strip: { flexDirection: 'row', alignItems: 'center' },
+  // The negative margin lets the tiles' touch areas use the padding of the card.
+  tileInsets: {
+    boxSizing: 'content-box',
+    marginVertical: -SPACING.lg,
+    paddingTop: TILE_INSETS.top,
+    paddingBottom: TILE_INSETS.bottom,
+  },
   addTile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -13,14 +14,9 @@ import { createStylesHook } from '@/theme/useTheme';
 import { MediaPreview } from './MediaPreview';
 import { useTileDrag, type TileDragOptions } from './useTileDrag';
 
-const REMOVE_BUTTON_SIZE = 26;
-/** Extends away from the thumbnail. MediaSheet has a full-size button for the same action. */
-const REMOVE_HIT_SLOP = {
-  top: SPACING.xl,
-  right: SPACING.sm,
-  bottom: SPACING.xxs,
-  left: SPACING.xs,
-};
+const REMOVE_BADGE_SIZE = 26;
+/** Touch area outside the thumbnail: above it for the remove button, below it for the tile. */
+export const TILE_INSETS = { top: 24, bottom: SPACING.lg };
 
 interface MediaTileProps extends Omit<TileDragOptions, 'itemId'> {
   item: MediaItem;
@@ -43,30 +39,45 @@ export function MediaTile({
   return (
     <Animated.View style={[styles.tile, animatedStyle]}>
       <GestureDetector gesture={gesture}>
-        <Touchable aria-label={name} onPress={onOpen}>
+        <Touchable aria-label={name} onPress={onOpen} style={styles.openButton}>
           <MediaPreview item={item} resizeMode="cover" style={{ width: size, height: size }} />
         </Touchable>
       </GestureDetector>
       <Touchable
         aria-label={t('editor.media.removeItem', { name })}
-        hitSlop={REMOVE_HIT_SLOP}
         onPress={onRemove}
         style={styles.removeButton}
       >
-        <Icon glyph={X} color="card" size="small" />
+        <View style={styles.removeBadge}>
+          <Icon glyph={X} color="card" size="small" />
+        </View>
       </Touchable>
     </Animated.View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tile: { position: 'absolute', top: 0, left: 0 },
+  tile: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingTop: TILE_INSETS.top,
+    paddingRight: SPACING.sm,
+  },
+  openButton: { paddingBottom: TILE_INSETS.bottom },
   removeButton: {
     position: 'absolute',
-    top: -SPACING.md,
-    right: -SPACING.sm,
-    width: REMOVE_BUTTON_SIZE,
-    height: REMOVE_BUTTON_SIZE,
+    top: 0,
+    right: 0,
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: SPACING.xs,
+  },
+  removeBadge: {
+    width: REMOVE_BADGE_SIZE,
+    height: REMOVE_BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: SIZE.focusBorder,

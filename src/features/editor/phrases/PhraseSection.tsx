@@ -22,7 +22,7 @@ import { useSplitChange } from './useSplitChange';
 
 export function PhraseSection(): ReactElement {
   const { t } = useTranslation();
-  const document = useEditor((state) => state.settledDraft);
+  const document = useEditor((state) => state.syncedDraft);
   const { dialog, changeOptions, splitLongPhrases } = useSplitChange();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasLongPhrases = useMemo(() => findCommaSplitOffsets(document).length > 0, [document]);

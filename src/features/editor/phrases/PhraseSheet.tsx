@@ -22,7 +22,7 @@ const LIST_HEIGHT_RATIO = 0.7;
 /** Check phrases: every spoken phrase, with Split and Join on the selected one. */
 export function PhraseSheet(modalProps: ModalProps): ReactElement {
   const { t } = useTranslation();
-  const document = useEditor((state) => state.settledDraft);
+  const document = useEditor((state) => state.syncedDraft);
   const title = t('common.phraseCount', { count: getSpokenPhrases(document).length });
   return (
     <Sheet

@@ -26,7 +26,7 @@ interface RubyChipsProps {
 export function RubyChips({ fields, onEditSpan, style }: RubyChipsProps): ReactElement | null {
   const styles = useStyles();
   const editor = useEditorStore();
-  const document = useEditor((state) => state.settledDraft);
+  const document = useEditor((state) => state.syncedDraft);
   const listRef = useRef<FlashListRef<RubySpan>>(null);
   const spans = fields.flatMap((field) => getFieldSpans(document, field));
 
@@ -34,10 +34,10 @@ export function RubyChips({ fields, onEditSpan, style }: RubyChipsProps): ReactE
     let caretIndex = -1;
     const scrollToCaret = async (): Promise<void> =>
       listRef.current?.scrollToIndex({ index: caretIndex });
-    return editor.subscribe(({ draft, settledDraft, selections, activeField }) => {
+    return editor.subscribe(({ draft, syncedDraft, selections, activeField }) => {
       const selection = selections[activeField];
       // The offsets of `spans` are outdated while the author types.
-      if (!selection || draft.book !== settledDraft.book) return;
+      if (!selection || draft.book !== syncedDraft.book) return;
       const index = spans.findLastIndex(
         (span, spanIndex) =>
           spanIndex === 0 || (span.field === activeField && span.start <= selection.start),

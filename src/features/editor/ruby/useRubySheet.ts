@@ -40,7 +40,7 @@ export function useRubySheet(): RubySheetControls {
   }
 
   function editSpan({ id }: RubySpan): void {
-    // A chip shows the settled draft, so typing may have moved or dropped its span.
+    // A chip shows the synced draft, so typing may have moved or dropped its span.
     const span = editor.getState().draft.rubySpans.find((candidate) => candidate.id === id);
     if (span) openSheet(span, span);
   }

@@ -12,7 +12,7 @@ import { SPACING } from '@/theme/metrics';
 export function BookChoices(): ReactElement {
   const { t } = useTranslation();
   const { applyEdit } = useEditorStore().getState();
-  const { direction, language } = useEditor((state) => state.settledDraft.book);
+  const { direction, language } = useEditor((state) => state.syncedDraft.book);
 
   function setBookFields(fields: Partial<Book>): void {
     applyEdit((draft) => ({ ...draft, book: { ...draft.book, ...fields } }));

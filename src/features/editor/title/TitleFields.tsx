@@ -6,6 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { BarButton } from '@/components/BarButton';
 import { TextField } from '@/components/TextField';
 import { MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH } from '@/domain/bookFields';
+import { normalizeBookText } from '@/domain/editing/normalizeBookText';
 import { hasKanaOrKanji } from '@/domain/text/characters';
 import { useEditor, useEditorStore } from '@/features/editor/EditorContext';
 import { RubyChips } from '@/features/editor/ruby/RubyChips';
@@ -28,7 +29,7 @@ function shouldOfferRuby({ draft, getSelection }: EditorState): boolean {
 
 export function TitleFields({ shouldFocusTitle, rubySheet }: TitleFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { applyKeystroke } = useEditorStore().getState();
+  const { applyEdit, applyKeystroke } = useEditorStore().getState();
   const authorRef = useRef<TextInput>(null);
   const titleBinding = useFieldBinding('title');
   const author = useEditor((state) => state.draft.book.author);
@@ -77,6 +78,7 @@ export function TitleFields({ shouldFocusTitle, rubySheet }: TitleFieldsProps): 
         autoCapitalize="words"
         returnKeyType="done"
         onChangeText={typeAuthor}
+        onBlur={() => applyEdit(normalizeBookText)}
       />
     </>
   );

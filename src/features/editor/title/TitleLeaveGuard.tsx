@@ -6,7 +6,7 @@ import { useEditor } from '@/features/editor/EditorContext';
 import { LeaveGuard } from '@/features/editor/LeaveGuard';
 import { useFieldError } from '@/features/editor/useFieldError';
 
-/** Asks before an invalid title or author is given up. A blank new book has nothing to lose. */
+/** Asks before an invalid title or author is discarded, unless the book is new and blank. */
 export function TitleLeaveGuard({ isNewBook }: { isNewBook: boolean }): ReactElement {
   const { t } = useTranslation();
   const titleError = useFieldError('title');
@@ -16,13 +16,13 @@ export function TitleLeaveGuard({ isNewBook }: { isNewBook: boolean }): ReactEle
   );
 
   const error = titleError ?? authorError;
-  if (error === null || (isNewBook && isBlank)) return <LeaveGuard question={null} />;
+  if (error === null || (isNewBook && isBlank)) return <LeaveGuard confirmation={null} />;
 
   const scope = isNewBook && titleError !== null ? 'book' : 'change';
-  const question = {
+  const confirmation = {
     heading: error,
     message: t(`editor.discard.${scope}.message`),
     confirmLabel: t(`editor.discard.${scope}.confirm`),
   };
-  return <LeaveGuard question={question} />;
+  return <LeaveGuard confirmation={confirmation} />;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { applyTextChange, FULL_WIDTH_SPACE, insertText } from '@/domain/editing/textChange';
+import { FULL_WIDTH_SPACE, insertText } from '@/domain/editing/textChange';
 import { addRuby } from '@/domain/ruby/rubyEditing';
 
 import { PROPERTY_OPTIONS } from '../support/arbitraries';
@@ -11,6 +11,7 @@ import {
   getAcceptedDocument,
   getReadings,
 } from '../support/documents';
+import { typeText } from '../support/typing';
 
 const document = addReading(createDocument('あの茂平さん'), '茂平', 'もへい');
 
@@ -19,34 +20,34 @@ describe('typing', () => {
     ['directly before', 'あの、茂平さん', 2],
     ['directly after', 'あの茂平じさん', 4],
   ])('%s a ruby span keeps it', (_title, nextText, caretOffset) => {
-    expect(
-      getReadings(applyTextChange(document, 'bodyRaw', nextText, createCaret(caretOffset))),
-    ).toEqual(['茂平:もへい']);
+    expect(getReadings(typeText(document, 'bodyRaw', nextText, createCaret(caretOffset)))).toEqual([
+      '茂平:もへい',
+    ]);
   });
 
   test.each([
     ['inside', 'あの茂の平さん', 3],
     ['a backspace into', 'あの茂さん', 4],
   ])('%s a ruby span drops it', (_title, nextText, caretOffset) => {
-    expect(
-      getReadings(applyTextChange(document, 'bodyRaw', nextText, createCaret(caretOffset))),
-    ).toEqual([]);
+    expect(getReadings(typeText(document, 'bodyRaw', nextText, createCaret(caretOffset)))).toEqual(
+      [],
+    );
   });
 
   test('a backspace in repeated text drops the span at the caret', () => {
     const repeated = addReading(createDocument('山山'), '山', 'やま');
 
-    expect(applyTextChange(repeated, 'bodyRaw', '山', createCaret(1)).rubySpans).toEqual([]);
+    expect(typeText(repeated, 'bodyRaw', '山', createCaret(1)).rubySpans).toEqual([]);
   });
 
   test('with an outdated selection keeps the spans between it and the edit', () => {
-    expect(
-      getReadings(applyTextChange(document, 'bodyRaw', 'あの茂平さんが', createCaret(0))),
-    ).toEqual(['茂平:もへい']);
+    expect(getReadings(typeText(document, 'bodyRaw', 'あの茂平さんが', createCaret(0)))).toEqual([
+      '茂平:もへい',
+    ]);
   });
 
   test('in the title does not move the spans of the body', () => {
-    expect(getReadings(applyTextChange(document, 'title', 'A Title', createCaret(0)))).toEqual([
+    expect(getReadings(typeText(document, 'title', 'A Title', createCaret(0)))).toEqual([
       '茂平:もへい',
     ]);
   });
@@ -54,13 +55,11 @@ describe('typing', () => {
   test('stores the text without normalizing it', () => {
     const nextText = 'か\u3099\u00a0';
 
-    expect(applyTextChange(document, 'bodyRaw', nextText, createCaret(0)).book.bodyRaw).toBe(
-      nextText,
-    );
+    expect(typeText(document, 'bodyRaw', nextText, createCaret(0)).book.bodyRaw).toBe(nextText);
   });
 
   test('does not split the phrases again', () => {
-    expect(applyTextChange(document, 'bodyRaw', 'あの、茂平さん', createCaret(2)).phrases).toBe(
+    expect(typeText(document, 'bodyRaw', 'あの、茂平さん', createCaret(2)).phrases).toBe(
       document.phrases,
     );
   });
@@ -87,7 +86,7 @@ describe('a ruby span still covers its own base text', () => {
       const original = createRubyDocument(oldPrefix + base, oldPrefix.length, base.length);
       const selection = { start: margin.length, end: margin.length + deleted.length };
 
-      const { rubySpans } = applyTextChange(original, 'bodyRaw', newPrefix + base, selection);
+      const { rubySpans } = typeText(original, 'bodyRaw', newPrefix + base, selection);
 
       expect(rubySpans).toMatchObject([
         { start: newPrefix.length, end: (newPrefix + base).length },
@@ -103,12 +102,7 @@ describe('a ruby span still covers its own base text', () => {
       const original = createRubyDocument(prefix + deleted + margin, 0, base.length);
       const selection = { start: prefix.length, end: prefix.length + deleted.length };
 
-      const { rubySpans } = applyTextChange(
-        original,
-        'bodyRaw',
-        prefix + inserted + margin,
-        selection,
-      );
+      const { rubySpans } = typeText(original, 'bodyRaw', prefix + inserted + margin, selection);
 
       expect(rubySpans).toMatchObject([{ start: 0, end: base.length }]);
     });
