@@ -22,7 +22,7 @@ module.exports = defineConfig(
   },
   {
     files: ['**/*.{ts,mts,tsx}'],
-    extends: [typescript.configs.strict, reactHooks.configs.flat.recommended],
+    extends: [typescript.configs.strict],
     languageOptions: {
       parserOptions: {
         project: [
@@ -39,8 +39,12 @@ module.exports = defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
-      'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['{src,dev}/**/*.{ts,tsx}', 'test/**/*.tsx'],
+    extends: [reactHooks.configs.flat.recommended],
+    rules: { 'react-hooks/exhaustive-deps': 'error' },
   },
   {
     files: ['{src,dev,bench,scripts}/**/*.{ts,mts,tsx}'],

@@ -36,6 +36,7 @@ export function createDevicePlayer(sound: PlayerLibrary, enqueueTask: AudioQueue
       return enqueueTask(async () => {
         // iOS continues the previous file when the new one cannot be opened.
         await sound.stopPlayer();
+        if (generation !== currentGeneration) return;
         sound.addPlaybackEndListener(handleEnd);
         await sound.startPlayer(path);
         if (generation === currentGeneration) {

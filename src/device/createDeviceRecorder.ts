@@ -51,7 +51,13 @@ export function createDeviceRecorder(
         const isMeteringEnabled = true;
         const requestTimeMs = clock.getMonotonicMs();
         sound.setSubscriptionDuration(TICK_INTERVAL_SECONDS);
-        await sound.startRecorder(path, AUDIO_SET_BY_PLATFORM[platform], isMeteringEnabled);
+        try {
+          await sound.startRecorder(path, AUDIO_SET_BY_PLATFORM[platform], isMeteringEnabled);
+        } catch (error) {
+          // Android releases a recorder that failed to start only in stopRecorder, which then rejects.
+          await Promise.allSettled([sound.stopRecorder()]);
+          throw error;
+        }
         monitor = startCaptureMonitor({ platform, clock, listener, requestTimeMs });
         sound.addRecordBackListener(monitor.handleTick);
       }),

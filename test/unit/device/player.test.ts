@@ -51,8 +51,18 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(onFirstEnd).toHaveBeenCalledTimes(1);
   });
 
+  test('does not start a clip that was replaced while it was queued', async () => {
+    const { native, player } = requestFirstClip();
+
+    void player.playClip(SECOND_CLIP, jest.fn());
+    await jest.advanceTimersByTimeAsync(START_DELAY_MS);
+
+    expect(native.playingPath).toBe(SECOND_CLIP.path);
+  });
+
   test('stops a clip that is still starting', async () => {
     const { native, player } = requestFirstClip();
+    await jest.advanceTimersByTimeAsync(START_DELAY_MS / 2);
 
     void player.stopPlayback();
     await jest.advanceTimersByTimeAsync(500);
