@@ -2,7 +2,7 @@ import type { AppStateStatus, NativeEventSubscription } from 'react-native';
 
 import type { AppLifecycle, LifecycleState } from '@/services/system';
 
-export interface AppStateLibrary {
+interface AppStateLibrary {
   readonly currentState: AppStateStatus;
   addEventListener(
     type: 'change',

@@ -1,6 +1,6 @@
 import type { Clipboard, PlatformName } from '@/services/system';
 
-export interface ClipboardLibrary {
+interface ClipboardLibrary {
   getString(): Promise<string>;
 }
 

@@ -10,7 +10,7 @@ import type { MediaPicker, MediaPickResult, PlatformName } from '@/services/syst
 
 import type { TemporaryStorage } from './createTemporaryStorage';
 
-export interface ImagePickerLibrary {
+interface ImagePickerLibrary {
   launchImageLibrary(options: ImageLibraryOptions): Promise<ImagePickerResponse>;
 }
 

@@ -6,7 +6,7 @@ import type { ShareSheet } from '@/services/system';
 import type { TemporaryStorage } from './createTemporaryStorage';
 import { getEpubFileName } from './getEpubFileName';
 
-export interface ShareLibrary {
+interface ShareLibrary {
   open(options: ShareOptions): Promise<unknown>;
 }
 

@@ -4,7 +4,7 @@ import type { SoftKeyboard } from '@/services/system';
 
 import type { KeyboardLibrary } from './KeyboardLibrary';
 
-export interface DimensionsLibrary {
+interface DimensionsLibrary {
   get(name: 'window'): { height: number };
   addEventListener(type: 'change', listener: () => void): NativeEventSubscription;
 }

@@ -1,6 +1,6 @@
 import { HIGHLIGHT_COLORS } from './style/highlightRules';
 
-export interface CoverColors {
+interface CoverColors {
   gradientStart: string;
   gradientEnd: string;
   text: string;

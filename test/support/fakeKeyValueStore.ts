@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/services/system';
 
-export interface FakeKeyValueStore extends KeyValueStore {
+interface FakeKeyValueStore extends KeyValueStore {
   readonly items: Map<string, string>;
   /** While `isFailing` is true, setItem rejects and stores nothing. */
   setWriteFailure(isFailing: boolean): void;

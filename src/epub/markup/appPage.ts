@@ -4,7 +4,7 @@ import { type FontUrls, renderStylesheet } from '@/epub/style/stylesheet';
 
 import { renderPlainTitle } from './bookTitle';
 
-export interface AppPageOptions {
+interface AppPageOptions {
   fontUrls: FontUrls;
   /** Follows the book's stylesheet, so it overrides rules of equal specificity. */
   css: string;

@@ -10,7 +10,7 @@ import { HEADING_ID, STORY_ID } from '@/page/markupNames';
 import { getMediaLabel, renderFigure, renderPicture } from './mediaMarkup';
 import { renderPhrase } from './phraseMarkup';
 
-export interface BodyMarkupOptions {
+interface BodyMarkupOptions {
   /** Returns an unescaped URL. */
   getMediaUrl(mediaItem: MediaItem): string;
   /** Returns the content of the video's figure. `label` is unescaped text. */

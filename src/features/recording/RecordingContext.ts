@@ -8,7 +8,7 @@ import type {
   RecordingStoreState,
 } from '@/state/recording/recordingStoreTypes';
 
-export interface RecordingContextValue {
+interface RecordingContextValue {
   store: RecordingStore;
   pageRef: RefObject<WebPageHandle | null>;
 }

@@ -69,7 +69,7 @@ test.describe('shell', () => {
   });
 });
 
-test('a book survives a reload', async ({ page }) => {
+test('a book persists after a reload', async ({ page }) => {
   await openApp(page, { library: 'empty' });
   await createBook(page, 'Kept');
 

@@ -142,7 +142,7 @@ test('Back during a capture saves the finished phrases', async () => {
   expect(await findButton('Weather, Draft, 2 of 4 recorded')).toBeOnTheScreen();
 });
 
-test('the text size survives a restart', async () => {
+test('the text size persists after a restart', async () => {
   const { fileSystem, keyValueStore, unmountApp } = await openRecording();
   fireEvent(screen.getByLabelText('Text size'), 'valueChange', 32);
   await unmountApp();

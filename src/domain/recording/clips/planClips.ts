@@ -1,7 +1,7 @@
 import type { SpeechPresence } from '@/domain/book';
 
 import { getClipPolicy } from './clipPolicy';
-import { placeBoundaries } from './placeBoundaries';
+import { adjustBoundaries } from './adjustBoundaries';
 import type { Segment, TimeRange } from './segment';
 import { shortenSilence } from './shortenSilence';
 import { detectSpeech, findMutePositionMs, getSpeechThresholdDb } from './speechDetection';
@@ -26,17 +26,19 @@ export function* planClips(segments: readonly Segment[]): Generator<ClipPlan> {
 
   for (const [index, segment] of segments.entries()) {
     const { phraseId, phraseContext, recordedAt } = segment;
-    const placedSegment = placeBoundaries(segments[index - 1], segment, segments[index + 1]);
+    const adjustedSegment = adjustBoundaries(segments[index - 1], segment, segments[index + 1]);
     const speechPresence =
-      segment.endMs > mutePositionMs ? 'silent' : detectSpeech(placedSegment.samples, thresholdDb);
+      segment.endMs > mutePositionMs
+        ? 'silent'
+        : detectSpeech(adjustedSegment.samples, thresholdDb);
     const policy = getClipPolicy(segment, speechPresence, phraseId === segments[0]?.phraseId);
     if (policy === 'discard') {
       continue;
     }
     const { startMs, endMs } =
       thresholdDb !== null && speechPresence === 'speech'
-        ? shortenSilence(placedSegment, thresholdDb)
-        : placedSegment;
+        ? shortenSilence(adjustedSegment, thresholdDb)
+        : adjustedSegment;
     const requiredEndMs = Math.min(endMs, segment.endMs);
     const shouldReplace = policy === 'keep';
     yield {

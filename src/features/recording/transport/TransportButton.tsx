@@ -14,7 +14,7 @@ import { useColors } from '@/theme/useTheme';
 const REGULAR_DIAMETERS = { record: 76, other: 52 };
 const SMALL_DIAMETERS = { record: 64, other: 44 };
 /** Wider than the button's column, so that a long label can extend under a short neighbour's. */
-const LABEL_WIDTH = 96;
+const LABEL_WIDTH = 76;
 
 interface TransportButtonProps {
   label: string;
@@ -40,6 +40,7 @@ export const TransportButton = memo(function TransportButton({
   const diameters = isNarrow || isShort ? SMALL_DIAMETERS : REGULAR_DIAMETERS;
   const isRecord = fill === 'danger';
   const diameter = isRecord ? diameters.record : diameters.other;
+  const maxLabelScale = isRegular ? BAR_FONT_SCALE : 1;
 
   function handlePress(): void {
     onPress();
@@ -69,8 +70,8 @@ export const TransportButton = memo(function TransportButton({
           />
         </View>
       </View>
-      <View style={styles.label}>
-        <AppText variant="controlLabel" maxScale={isRegular ? BAR_FONT_SCALE : 1} numberOfLines={1}>
+      <View style={[styles.label, { width: LABEL_WIDTH * maxLabelScale }]}>
+        <AppText variant="controlLabel" maxScale={maxLabelScale} numberOfLines={1}>
           {label}
         </AppText>
       </View>
@@ -82,5 +83,5 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
   centered: { alignItems: 'center', justifyContent: 'center' },
   circle: { borderRadius: RADIUS.pill },
-  label: { width: LABEL_WIDTH, alignItems: 'center', pointerEvents: 'none' },
+  label: { alignItems: 'center', pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ const MAX_SHIFT_FRACTION = 1 / 3;
  * Moves each boundary that `segment` shares with a neighbour to the quietest nearby meter sample,
  * because a narrator presses slightly early or late. The samples follow the new boundaries.
  */
-export function placeBoundaries(
+export function adjustBoundaries(
   previous: Segment | undefined,
   segment: Segment,
   next: Segment | undefined,
