@@ -1,20 +1,21 @@
+import type { Phrase } from '@/domain/book';
 import { groupItems } from '@/domain/groupItems';
 import { getPhraseField } from '@/domain/phrases/splitPhrases';
 
 import { alignSequences } from './alignSequences';
-import { type KeyedPhrase, removeSpaces } from './keyedPhrases';
+import { getMatchKeys, removeSpaces } from './keyedPhrases';
 
 /** The same part of a book before and after an edit. */
 export interface Passage {
-  oldPhrases: KeyedPhrase[];
-  newPhrases: KeyedPhrase[];
+  oldPhrases: Phrase[];
+  newPhrases: Phrase[];
 }
 
 type PassageListener = (passage: Passage) => void;
 
 interface Paragraph {
   key: string;
-  phrases: KeyedPhrase[];
+  phrases: Phrase[];
 }
 
 /** The paragraphs between two unchanged ones, before and after an edit. */
@@ -23,13 +24,13 @@ interface Hunk {
   inserted: Paragraph[];
 }
 
-function groupParagraphs(bookPhrases: KeyedPhrase[]): Paragraph[] {
+function groupParagraphs(bookPhrases: Phrase[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   let startIndex = 0;
-  bookPhrases.forEach(({ phrase }, index) => {
-    if (bookPhrases[index + 1]?.phrase.paragraphIndex === phrase.paragraphIndex) return;
+  bookPhrases.forEach((phrase, index) => {
+    if (bookPhrases[index + 1]?.paragraphIndex === phrase.paragraphIndex) return;
     const phrases = bookPhrases.slice(startIndex, index + 1);
-    const text = phrases.map(({ matchKey }) => matchKey).join('');
+    const text = getMatchKeys(phrases).join('');
     paragraphs.push({ key: removeSpaces(`${getPhraseField(phrase)}:${text}`), phrases });
     startIndex = index + 1;
   });
@@ -83,7 +84,7 @@ export function alignParagraphs(
 ): void {
   const hunks = diffParagraphs(book, onUnchanged);
   const movedParagraphs = pairMovedParagraphs(hunks, onUnchanged);
-  const getUnmovedPhrases = (paragraph: Paragraph): KeyedPhrase[] =>
+  const getUnmovedPhrases = (paragraph: Paragraph): Phrase[] =>
     movedParagraphs.has(paragraph) ? [] : paragraph.phrases;
   for (const { deleted, inserted } of hunks) {
     onChanged({

@@ -3,39 +3,51 @@ import { getPhraseField } from '@/domain/phrases/splitPhrases';
 
 import { alignParagraphs, type Passage } from './alignParagraphs';
 import { alignSequences } from './alignSequences';
-import { type KeyedPhrase, removeSpaces } from './keyedPhrases';
+import { getMatchKeys, removeSpaces } from './keyedPhrases';
 
 type PairListener = (oldPhrase: Phrase, newPhrase: Phrase) => void;
 
-function getPhraseKey({ phrase, matchKey }: KeyedPhrase): string {
-  return `${getPhraseField(phrase)}:${matchKey}`;
+function getFieldKeys(phrases: Phrase[]): string[] {
+  const matchKeys = getMatchKeys(phrases);
+  return phrases.map((phrase, index) => `${getPhraseField(phrase)}:${matchKeys[index] ?? ''}`);
 }
 
-function indexByOffset(phrases: KeyedPhrase[]): Map<number, KeyedPhrase> {
-  const phrasesByOffset = new Map<number, KeyedPhrase>();
-  let offset = 0;
-  for (const phrase of phrases) {
-    phrasesByOffset.set(offset, phrase);
-    offset += removeSpaces(phrase.matchKey).length;
-  }
-  return phrasesByOffset;
+function getOffsetKeys(phrases: Phrase[]): string[] {
+  let endOffset = 0;
+  return getMatchKeys(phrases).map((matchKey) => {
+    endOffset += removeSpaces(matchKey).length;
+    return `${endOffset}:${matchKey}`;
+  });
 }
 
 /** Pairs the phrases of a passage whose text is unchanged, although its boundaries may differ. */
 function pairByOffset({ oldPhrases, newPhrases }: Passage, onPair: PairListener): void {
-  const oldPhrasesByOffset = indexByOffset(oldPhrases);
-  indexByOffset(newPhrases).forEach((newPhrase, offset) => {
-    const oldPhrase = oldPhrasesByOffset.get(offset);
-    if (oldPhrase?.matchKey === newPhrase.matchKey) onPair(oldPhrase.phrase, newPhrase.phrase);
+  const oldPhrasesByKey = new Map<string, Phrase | undefined>();
+  getOffsetKeys(oldPhrases).forEach((key, index) => oldPhrasesByKey.set(key, oldPhrases[index]));
+  getOffsetKeys(newPhrases).forEach((key, index) => {
+    const oldPhrase = oldPhrasesByKey.get(key);
+    const newPhrase = newPhrases[index];
+    if (oldPhrase && newPhrase) onPair(oldPhrase, newPhrase);
+  });
+}
+
+/** Most paragraphs have identical phrases after an edit, and need no keys. */
+function pairUnchanged(passage: Passage, onPair: PairListener): void {
+  const { oldPhrases, newPhrases } = passage;
+  const isIdentical = oldPhrases.every((phrase, index) => phrase.text === newPhrases[index]?.text);
+  if (!isIdentical) return pairByOffset(passage, onPair);
+  oldPhrases.forEach((oldPhrase, index) => {
+    const newPhrase = newPhrases[index];
+    if (newPhrase) onPair(oldPhrase, newPhrase);
   });
 }
 
 function pairByDiff({ oldPhrases, newPhrases }: Passage, onPair: PairListener): void {
-  const indexPairs = alignSequences(oldPhrases.map(getPhraseKey), newPhrases.map(getPhraseKey));
+  const indexPairs = alignSequences(getFieldKeys(oldPhrases), getFieldKeys(newPhrases));
   for (const { oldIndex, newIndex } of indexPairs) {
     const oldPhrase = oldPhrases[oldIndex];
     const newPhrase = newPhrases[newIndex];
-    if (oldPhrase && newPhrase) onPair(oldPhrase.phrase, newPhrase.phrase);
+    if (oldPhrase && newPhrase) onPair(oldPhrase, newPhrase);
   }
 }
 
@@ -45,7 +57,7 @@ function pairByDiff({ oldPhrases, newPhrases }: Passage, onPair: PairListener): 
  */
 export function alignPhrases(book: Passage, onPair: PairListener): void {
   alignParagraphs(book, {
-    onUnchanged: (passage) => pairByOffset(passage, onPair),
+    onUnchanged: (passage) => pairUnchanged(passage, onPair),
     onChanged: (passage) => pairByDiff(passage, onPair),
   });
 }

@@ -64,8 +64,7 @@ export function reattachClips(
 ): Map<DetachedClip, KeyedPhrase> {
   const assignments = new Map<DetachedClip, KeyedPhrase>();
   const clipsByKey = groupItems(detachedClips, (clip) => clip.matchKey);
-  const candidates = addedPhrases.filter((phrase) => clipsByKey.has(phrase.matchKey));
-  groupItems(candidates, (phrase) => phrase.matchKey).forEach((phrases, matchKey) => {
+  groupItems(addedPhrases, (phrase) => phrase.matchKey).forEach((phrases, matchKey) => {
     assignByContext(clipsByKey.get(matchKey) ?? [], phrases, assignments);
   });
   return assignments;
