@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { BarButton } from './BarButton';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useBackPress } from './useBackPress';
 
 const BAR_HEIGHT = 60;
 
@@ -24,14 +25,15 @@ interface AppBarProps {
 export function AppBar({ title, onBack, children }: AppBarProps): ReactElement {
   const { t } = useTranslation();
   const isAndroid = useIsAndroid();
+  const pressBack = useBackPress(onBack);
   return (
     <View style={styles.bar}>
       {isAndroid ? (
-        <Touchable aria-label={t('common.back')} onPress={onBack} style={styles.androidBack}>
+        <Touchable aria-label={t('common.back')} onPress={pressBack} style={styles.androidBack}>
           <Icon glyph={ArrowLeft} size="large" />
         </Touchable>
       ) : (
-        <BarButton label={t('common.back')} icon={ChevronLeft} isIconOnly onPress={onBack} />
+        <BarButton label={t('common.back')} icon={ChevronLeft} isIconOnly onPress={pressBack} />
       )}
       <View style={styles.title}>
         {title ? (

@@ -5,11 +5,19 @@ import { useStore } from 'zustand';
 
 import type { BookDocument } from '@/domain/book';
 import { useShowToast, useStores } from '@/state/AppContext';
+import type { BookFailure } from '@/state/library/libraryState';
 
 import { AppBar } from './AppBar';
 import { ErrorView } from './ErrorView';
 import { LoadingView } from './LoadingView';
 import { Screen } from './Screen';
+
+const FAILURE_MESSAGE_KEYS = {
+  damaged: 'library.unreadable.damaged',
+  newerVersion: 'library.unreadable.newerVersion',
+  missing: 'common.openFailed.message',
+  storage: 'common.openFailed.message',
+} as const;
 
 interface BookLoaderProps {
   bookId: string;
@@ -24,26 +32,26 @@ export function BookLoader({ bookId, children }: BookLoaderProps): ReactElement 
   const { library } = useStores();
   const showToast = useShowToast();
   const document = useStore(library, (state) => state.documents[bookId]);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failureReason, setFailureReason] = useState<BookFailure['reason'] | null>(null);
 
   useEffect(() => {
     async function openBook(): Promise<void> {
       const result = await library.getState().openBook(bookId);
-      if (result.outcome === 'failed') setHasFailed(true);
+      if (result.outcome === 'failed') setFailureReason(result.reason);
       else if (result.isRestored) showToast({ message: t('common.restored') });
     }
-    if (!hasFailed) void openBook();
-  }, [bookId, hasFailed, library, showToast, t]);
+    if (failureReason === null) void openBook();
+  }, [bookId, failureReason, library, showToast, t]);
 
   if (document) return children(document);
   return (
     <Screen>
       <AppBar onBack={navigation.goBack} />
-      {hasFailed ? (
+      {failureReason ? (
         <ErrorView
           heading={t('common.openFailed.heading')}
-          message={t('common.openFailed.message')}
-          onRetry={() => setHasFailed(false)}
+          message={t(FAILURE_MESSAGE_KEYS[failureReason])}
+          onRetry={() => setFailureReason(null)}
         />
       ) : (
         <LoadingView />

@@ -21,6 +21,7 @@ export function ErrorView({ heading, message, retryLabel, onRetry }: ErrorViewPr
     <CenteredContent>
       <MessagePanel
         icon={TriangleAlert}
+        isError
         heading={heading}
         message={message}
         actions={[{ label: retryLabel ?? t('common.retry'), onPress: onRetry }]}

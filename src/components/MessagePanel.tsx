@@ -15,6 +15,7 @@ const ICON_TILE_SIZE = 56;
 export interface MessagePanelProps {
   /** Omitted in a short window, to keep the actions in view. */
   icon?: LucideIcon;
+  isError?: boolean;
   heading: string;
   message?: string;
   actions?: ButtonProps[];
@@ -25,6 +26,7 @@ export interface MessagePanelProps {
 /** The centred icon, heading, message and actions of dialogs, sheets and full-screen states. */
 export function MessagePanel({
   icon,
+  isError = false,
   heading,
   message,
   actions,
@@ -35,8 +37,8 @@ export function MessagePanel({
   return (
     <View style={styles.panel}>
       {icon && !isShort && (
-        <View style={styles.iconTile}>
-          <Icon glyph={icon} color="accentText" size="large" />
+        <View style={[styles.iconTile, isError && styles.errorTile]}>
+          <Icon glyph={icon} color={isError ? 'errorText' : 'accentText'} size="large" />
         </View>
       )}
       <View style={styles.group}>
@@ -72,6 +74,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.selectedRow,
   },
+  errorTile: { backgroundColor: colors.errorTint },
   group: { gap: SPACING.md },
   centered: { textAlign: 'center' },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -58,6 +58,15 @@ export function ModalLayer({
   const animation = TRANSITIONS[useReducedMotion() ? 'fade' : transition];
   const { shouldPresent, markDismissed } = useModalQueue(isVisible);
 
+  // Touches are ignored during transitions, so a double tap cannot open a modal and answer it too.
+  const [isInteractive, setIsInteractive] = useState(false);
+  if (isInteractive && !shouldPresent) setIsInteractive(false);
+
+  function handlePresentation(): void {
+    setIsInteractive(true);
+    onShown?.();
+  }
+
   function handleDismissal(): void {
     markDismissed();
     onDismissed?.();
@@ -74,7 +83,12 @@ export function ModalLayer({
       aria-label={label}
       // The default backdrop is an unlabelled element for screen readers.
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={isInteractive ? onClose : undefined}
+          style={styles.backdrop}
+        />
       }
       backdropOpacity={OPACITY.backdrop}
       backdropTransitionInTiming={animation.animationInTiming}
@@ -84,7 +98,8 @@ export function ModalLayer({
       statusBarTranslucent
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
-      onModalShow={() => onShown?.()}
+      onModalShow={handlePresentation}
+      pointerEvents={isInteractive ? 'box-none' : 'none'}
       style={[styles.layer, style]}
       {...animation}
       {...dismissalProps}

@@ -15,7 +15,7 @@ export function SectionCaption({
 }): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant="caption" color="secondaryText" style={styles.text}>
+      <AppText role="heading" variant="caption" color="secondaryText" style={styles.text}>
         {title}
       </AppText>
       {detail !== undefined && (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -12,6 +12,7 @@ import { BookList } from '@/features/library/BookList';
 import { EmptyLibrary } from '@/features/library/EmptyLibrary';
 import { LibraryHeader } from '@/features/library/LibraryHeader';
 import { RecoveryBanner } from '@/features/library/RecoveryBanner';
+import { useEditMode } from '@/features/library/useEditMode';
 import type { ScreenProps } from '@/routes';
 import { useIsAndroid, useStores } from '@/state/AppContext';
 
@@ -22,9 +23,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const entries = useStore(stores.library, (state) => state.entries);
   const isAndroid = useIsAndroid();
   const bottomInset = useSafeAreaInsets().bottom + (isAndroid ? ADD_BUTTON_CLEARANCE : 0);
-
-  const [isEditing, setIsEditing] = useState(false);
-  if (isEditing && entries.length === 0) setIsEditing(false);
+  const { isEditing, setIsEditing } = useEditMode(entries.length);
 
   function addBook(): void {
     setIsEditing(false);

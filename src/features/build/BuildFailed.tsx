@@ -64,6 +64,12 @@ export function BuildFailed({ problem, onRetry, onClose }: BuildFailedProps): Re
     : { label: t('build.backToBook'), onPress: onClose };
   useAnnouncement(heading);
   return (
-    <MessagePanel icon={TriangleAlert} heading={heading} message={message} actions={[action]} />
+    <MessagePanel
+      icon={TriangleAlert}
+      isError={problem.outcome === 'failed'}
+      heading={heading}
+      message={message}
+      actions={[action]}
+    />
   );
 }

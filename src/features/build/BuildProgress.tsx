@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { MessagePanel } from '@/components/MessagePanel';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useKeepAwake } from '@/components/useKeepAwake';
 import type { BookDocument } from '@/domain/book';
 import { useStores } from '@/state/AppContext';
@@ -20,6 +21,7 @@ interface BuildProgressProps {
 
 export function BuildProgress({ document, onCancel }: BuildProgressProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t('build.building'));
   useKeepAwake(true);
 
   // The last value stays on screen while the sheet slides out after a cancellation.

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -20,6 +21,7 @@ const TOPICS = [
 export function ReadingAppsNote({ onDone }: { onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(t('build.readingApps.heading'));
   return (
     <>
       <AppText role="heading" variant="heading" style={styles.heading}>

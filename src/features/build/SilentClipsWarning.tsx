@@ -7,10 +7,12 @@ import { Card } from '@/components/Card';
 import { MessagePanel } from '@/components/MessagePanel';
 import type { Phrase } from '@/domain/book';
 import { truncateText } from '@/i18n/formatters';
+import { useWindowLayout } from '@/responsive/useWindowLayout';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
-const MAX_LISTED_PHRASE_COUNT = 5;
+/** A longer list would push the actions out of a small window. */
+const MAX_LISTED_PHRASE_COUNT = 3;
 
 interface SilentClipsWarningProps {
   silentPhrases: Phrase[];
@@ -25,7 +27,8 @@ export function SilentClipsWarning({
 }: SilentClipsWarningProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unlistedCount = silentPhrases.length - MAX_LISTED_PHRASE_COUNT;
+  const listedCount = useWindowLayout().isShort ? 1 : MAX_LISTED_PHRASE_COUNT;
+  const unlistedCount = silentPhrases.length - listedCount;
   return (
     <MessagePanel
       icon={VolumeX}
@@ -37,7 +40,7 @@ export function SilentClipsWarning({
       ]}
     >
       <Card style={styles.list}>
-        {silentPhrases.slice(0, MAX_LISTED_PHRASE_COUNT).map((phrase) => (
+        {silentPhrases.slice(0, listedCount).map((phrase) => (
           <AppText key={phrase.id} color="pageText">
             {truncateText(phrase.text)}
           </AppText>

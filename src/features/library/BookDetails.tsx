@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,8 @@ import type { BookSummary, LibraryEntry } from '@/storage/bookSummary';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
+import { getEntryTitle } from './entryLabels';
+
 const PROGRESS_BAR_WIDTH = 36;
 
 const STATUS_TONES: Record<BookStatus, StatusTone> = {
@@ -25,25 +26,6 @@ const STATUS_TONES: Record<BookStatus, StatusTone> = {
   built: 'success',
   stale: 'warning',
 };
-
-export function getEntryTitle(t: TFunction, entry: LibraryEntry): string {
-  return entry.isReadable ? entry.summary.title : t('library.unreadable.title');
-}
-
-/** Returns the content of BookDetails as one screen reader label. */
-export function getEntryLabel(t: TFunction, entry: LibraryEntry): string {
-  const details = entry.isReadable
-    ? [
-        entry.summary.author,
-        t(`library.status.${entry.summary.status}`),
-        t('common.recordedCount', {
-          recordedCount: entry.summary.recordedPhraseCount,
-          phraseCount: entry.summary.spokenPhraseCount,
-        }),
-      ]
-    : [t(`library.unreadable.${entry.reason}`)];
-  return [getEntryTitle(t, entry), ...details].filter((part) => part !== '').join(', ');
-}
 
 /** The cover and the text of a library row. */
 export function BookDetails({ entry }: { entry: LibraryEntry }): ReactElement {
@@ -93,7 +75,8 @@ function StatusLine({ summary }: { summary: BookSummary }): ReactElement {
   const { status, recordedPhraseCount, spokenPhraseCount, durationMs } = summary;
   const isComplete = status !== 'draft' && recordedPhraseCount === spokenPhraseCount;
   return (
-    <View style={styles.statusLine}>
+    // The row's label has these values, and TalkBack would stop on the progress bar as well.
+    <View aria-hidden style={styles.statusLine}>
       <Badge label={t(`library.status.${status}`)} tone={STATUS_TONES[status]} />
       <View style={styles.figures}>
         {!isComplete && (

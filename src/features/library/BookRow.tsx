@@ -16,7 +16,8 @@ import { DURATION_MS, ICON_SIZE, RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { BAR_FONT_SCALE } from '@/theme/typography';
 import { createStylesHook } from '@/theme/useTheme';
 
-import { BookDetails, getEntryLabel, getEntryTitle } from './BookDetails';
+import { BookDetails } from './BookDetails';
+import { getEntryLabel, getEntryTitle } from './entryLabels';
 
 const DELETE_BUTTON_WIDTH = 88;
 const REVEAL_TIMING = { duration: DURATION_MS.transition };

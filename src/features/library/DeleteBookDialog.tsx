@@ -7,7 +7,7 @@ import { truncateText } from '@/i18n/formatters';
 import { useShowToast, useStores } from '@/state/AppContext';
 import type { LibraryEntry } from '@/storage/bookSummary';
 
-import { getEntryTitle } from './BookDetails';
+import { getEntryTitle } from './entryLabels';
 
 export function DeleteBookDialog({
   entry,

@@ -1,5 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
+import { FORMAT_VERSION } from '@/storage/bookSchema';
+
+import {
+  findButton,
+  findHeading,
+  pressButton,
+  readStoredBook,
+} from '../../support/app/editorDriver';
 import {
   FOUR_PHRASE_BOOK,
   getLabels,
@@ -11,7 +20,6 @@ import {
 import { renderApp } from '../../support/app/renderApp';
 import { saveDraftBook, saveRecordedBook } from '../../support/books/savedBooks';
 import { createMemoryFileSystem } from '../../support/memoryFileSystem';
-import { findButton, findHeading, pressButton } from '../../support/app/editorDriver';
 
 async function requestDeletion() {
   const app = await renderWithBook(FOUR_PHRASE_BOOK, saveRecordedBook);
@@ -70,6 +78,29 @@ test('cancelling the confirmation keeps the book', async () => {
   expect(await findButton(/^Weather, Recorded/)).toBeOnTheScreen();
 });
 
+test('a double tap on Delete does not also confirm the deletion', async () => {
+  const app = await renderWithBook(FOUR_PHRASE_BOOK);
+  await pressButton('Edit');
+  await pressButton('Remove Weather');
+
+  fireEvent.press(await findButton('Delete'));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Delete book' })));
+
+  expect((await readStoredBook(app)).book.title).toBe('Weather');
+});
+
+test("Android's Back ends edit mode", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderWithBook(FOUR_PHRASE_BOOK, saveDraftBook, { platform: 'android' });
+  await pressButton('Edit');
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  addBackListener.mockRestore();
+});
+
 test('reports a failed deletion', async () => {
   const app = await requestDeletion();
   app.storage.setFaults({ shouldFailWrites: true });
@@ -87,6 +118,19 @@ test('lists a damaged book as unreadable', async () => {
   await renderApp({ fileSystem });
 
   expect(await findButton(/^Unreadable book, Its file is damaged/)).toBeOnTheScreen();
+});
+
+test('opening a book of a newer format asks for an app update', async () => {
+  const fileSystem = createMemoryFileSystem();
+  await saveDraftBook(fileSystem);
+  const newerRevision = JSON.stringify({ formatVersion: FORMAT_VERSION + 1 });
+  await fileSystem.writeText(fileSystem.listFilePaths()[0], newerRevision);
+  await renderApp({ fileSystem });
+
+  await pressButton(/^Unreadable book/);
+  await findHeading('This book cannot be opened');
+
+  expect(screen.getByText(/Update the app to open it/)).toBeVisible();
 });
 
 test('says how many phrases were recovered after the process ended during a capture', async () => {
