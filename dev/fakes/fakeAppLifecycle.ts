@@ -1,6 +1,6 @@
 import type { AppLifecycle, LifecycleState } from '@/services/system';
 
-export interface FakeAppLifecycle extends AppLifecycle {
+interface FakeAppLifecycle extends AppLifecycle {
   /** Notifies the listeners when `state` differs from the current state. */
   setState(state: LifecycleState): void;
 }

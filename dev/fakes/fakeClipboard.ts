@@ -1,6 +1,6 @@
 import type { Clipboard } from '@/services/system';
 
-export interface FakeClipboard extends Clipboard {
+interface FakeClipboard extends Clipboard {
   setText(text: string): void;
 }
 

@@ -1,6 +1,6 @@
 import type { KeepAwake } from '@/services/system';
 
-export interface FakeKeepAwake extends KeepAwake {
+interface FakeKeepAwake extends KeepAwake {
   isEnabled(): boolean;
 }
 

@@ -5,7 +5,7 @@ import type { MediaPicker, MediaPickResult } from '@/services/system';
 /** The content of the picked file, or the outcome of a pick without one. */
 type QueuedPick = Uint8Array | Exclude<MediaPickResult['outcome'], 'picked'>;
 
-export interface FakeMediaPicker extends MediaPicker {
+interface FakeMediaPicker extends MediaPicker {
   /** Each pickMedia call takes one queued pick, and is cancelled when there is none. */
   queuePick(pick: QueuedPick): void;
 }

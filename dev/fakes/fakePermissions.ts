@@ -1,6 +1,6 @@
 import type { Permissions, PermissionStatus } from '@/services/system';
 
-export interface FakePermissions extends Permissions {
+interface FakePermissions extends Permissions {
   /** Changes the status as the system Settings app would. */
   setStatus(status: PermissionStatus): void;
   /** Sets the status that the system dialog leads to. The default is `granted`. */

@@ -8,7 +8,7 @@ import { createKeyedQueue } from '@/state/library/keyedQueue';
 import { createCallControl, type CallControl } from './callControl';
 import { scheduleCallback, type FakeClock } from './fakeClock';
 
-export interface FakePlayer extends Player {
+interface FakePlayer extends Player {
   calls: Record<keyof Player, CallControl>;
   /** Every file whose playback started, in order. */
   playedPaths: string[];

@@ -19,7 +19,7 @@ export type InputLevel = number | ((positionMs: number) => number);
 export const SPEECH_LEVEL: InputLevel = (positionMs) =>
   Math.floor(positionMs / PROGRESS_INTERVAL_MS) % 2 === 0 ? -26 : -16;
 
-export interface FakeRecorder extends Recorder {
+interface FakeRecorder extends Recorder {
   calls: Record<keyof Recorder, CallControl>;
   setLevel(level: InputLevel): void;
   /** Ends progress reports and audio, as a call does on iOS, and notifies the listener. */

@@ -1,7 +1,7 @@
 import type { FileSystem } from '@/services/FileSystem';
 import type { ShareSheet } from '@/services/system';
 
-export interface FakeShareSheet extends ShareSheet {
+interface FakeShareSheet extends ShareSheet {
   /** Each file's content at the time it was shared. */
   readonly sharedFiles: { title: string; bytes: Uint8Array }[];
   failNextShare(): void;

@@ -1,6 +1,6 @@
 import type { SoftKeyboard } from '@/services/system';
 
-export interface FakeSoftKeyboard extends SoftKeyboard {
+interface FakeSoftKeyboard extends SoftKeyboard {
   setHeight(height: number): void;
 }
 

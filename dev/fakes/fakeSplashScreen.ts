@@ -1,6 +1,6 @@
 import type { SplashScreen } from '@/services/system';
 
-export interface FakeSplashScreen extends SplashScreen {
+interface FakeSplashScreen extends SplashScreen {
   isVisible(): boolean;
 }
 

@@ -11,7 +11,7 @@ type Operation<Arguments extends unknown[], Result> = (
   ...rest: Arguments
 ) => Promise<Result>;
 
-/** Returns a view of `fileSystem` that obeys the storage faults and the operation gate. */
+/** Returns a view of `fileSystem` that applies the storage faults and the operation gate. */
 export function addStorageFaults(
   fileSystem: FileSystem,
   faults: FaultStore,

@@ -1,10 +1,9 @@
 import path from 'node:path';
 
 import { getOutputDirectory } from '../support/browser/previewServer';
-import { test } from '../support/browser/previewTest';
 import { ALL_STATES } from '../support/screenStates/allStates';
 import { DISPLAYS } from '../support/screenStates/displays';
-import { showScreenState } from '../support/screenStates/screenState';
+import { test } from '../support/screenStates/screenStateTest';
 
 const [PHONE_DISPLAY, SMALL_DISPLAY, ...OTHER_DISPLAYS] = Object.keys(DISPLAYS);
 
@@ -16,9 +15,8 @@ function getDisplayNames(state, stateIndex) {
 
 ALL_STATES.forEach((state, stateIndex) => {
   for (const displayName of getDisplayNames(state, stateIndex)) {
-    test(`${state.name} on ${displayName}`, async ({ page, allowConsoleError }) => {
-      if (state.expectedConsoleError) allowConsoleError(state.expectedConsoleError);
-      await showScreenState(page, state, DISPLAYS[displayName]);
+    test(`${state.name} on ${displayName}`, async ({ page, showScreenState }) => {
+      await showScreenState(state, DISPLAYS[displayName]);
       await page.screenshot({
         path: path.join(getOutputDirectory('screenshots'), displayName, `${state.name}.png`),
       });

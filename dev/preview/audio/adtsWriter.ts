@@ -9,7 +9,7 @@ export const ENCODER_DELAY_SAMPLE_COUNT = 1024;
 // Chromium on Linux has no AAC encoder; one encoder for all browsers also fixes the delay.
 registerAacEncoder();
 
-export interface AdtsWriter {
+interface AdtsWriter {
   writeSamples(samples: Float32Array): void;
   /** Resolves once the encoder has accepted every sample written so far. */
   waitForEncoder(): Promise<void>;

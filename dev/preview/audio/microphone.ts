@@ -13,7 +13,7 @@ interface MicrophoneListener {
   onDisconnect(): void;
 }
 
-export interface Microphone {
+interface Microphone {
   /** Resolves after the last samples were delivered. */
   close(): Promise<void>;
 }

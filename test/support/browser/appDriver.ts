@@ -14,7 +14,7 @@ export function createAppDriver(page: Page, language = 'en') {
   const t = createI18n([language]).t as Translate;
   const bookPage = getBookPage(page);
 
-  /** A modal follows the screen in the document, so its button wins over one of the same name. */
+  /** A modal follows the screen in the document, so the last match is the modal's button. */
   function getButton(key: string, values?: object) {
     return page.getByRole('button', { name: t(key, values), exact: true }).last();
   }

@@ -1,18 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createAppDriver } from './appDriver';
+import { getBody, getField, startNewBook } from './editorActions';
 import { openApp } from './previewPage';
 
 /** Creates a book in an empty library, as a new user would, and opens Recording. */
 export async function createBook(page: Page, { title, heading, body }) {
   const app = createAppDriver(page);
   await openApp(page, { library: 'empty' });
-  await app.pressButton('library.addBook');
-  await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);
-  await page.getByRole('button', { name: 'Next' }).click();
-  await page.getByRole('textbox', { name: 'Heading' }).fill(heading);
-  await page.getByRole('textbox', { name: 'Body' }).fill(body);
-  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await (await startNewBook(app)).fill(title);
+  await app.pressButton('editor.details.next');
+  await getField(app, 'editor.field.heading').fill(heading);
+  await getBody(app).fill(body);
+  await app.pressButton('editor.body.record');
   await expect(app.getCurrentPhrase()).toBeVisible();
   return app;
 }

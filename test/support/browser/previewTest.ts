@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
@@ -12,7 +12,7 @@ const KNOWN_ERROR_PATTERNS = [/BackHandler is not supported on web/];
 interface TestFixtures {
   /** Exempts matching console errors and uncaught exceptions, which otherwise fail the test. */
   allowConsoleError(pattern: RegExp): void;
-  /** Sets what the following captures hear, as mono 44.1 kHz samples. */
+  /** Sets the input of the following captures, as mono 44.1 kHz samples. */
   setMicrophoneInput(samples: Float32Array): void;
 }
 
@@ -31,8 +31,9 @@ export const test = baseTest.extend<TestFixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   setMicrophoneInput: async ({}, provide, testInfo) => {
     const microphonePath = getMicrophonePath(testInfo);
+    const defaultWav = readFileSync(microphonePath);
     await provide((samples) => writeFileSync(microphonePath, encodePcm(samples, 'wav')));
-    writeFileSync(microphonePath, createDefaultMicrophoneWav());
+    writeFileSync(microphonePath, defaultWav);
   },
 
   allowConsoleError: [

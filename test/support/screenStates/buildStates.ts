@@ -1,6 +1,18 @@
 import { holdOperation, setFaults } from '../browser/previewPage';
-import { BUILT_TITLE, RECORDED_TITLE, STALE_TITLE, VERTICAL_TITLE } from './sampleTitles';
+import {
+  BUILT_TITLE,
+  DRAFT_TITLE,
+  MISSING_CLIP_TITLE,
+  MISSING_FILE_ERROR,
+  RECORDED_TITLE,
+  STALE_TITLE,
+  VERTICAL_TITLE,
+} from './sampleTitles';
 import type { ScreenState } from './screenState';
+
+const UNRECORDED_PHRASE_COUNT = 12;
+/** One second of a tone at about -70 dBFS, the level of a quiet room. */
+const ROOM_TONE = Float32Array.from({ length: 44_100 }, (_, index) => Math.sin(index / 20) / 2200);
 
 async function buildBook(app) {
   await app.openBook(RECORDED_TITLE);
@@ -18,6 +30,17 @@ async function playPreview(app, title) {
 
 export const BUILD_STATES: ScreenState[] = [
   {
+    name: 'build-silent-clips',
+    microphoneInput: ROOM_TONE,
+    async enterState(app) {
+      await app.openBook(DRAFT_TITLE);
+      await app.startRecording();
+      await app.recordPhrases(UNRECORDED_PHRASE_COUNT);
+      await app.pressButton('build.build');
+      return app.getButton('build.silent.buildAnyway');
+    },
+  },
+  {
     name: 'build-running',
     async enterState(app) {
       await app.openBook(RECORDED_TITLE);
@@ -33,6 +56,16 @@ export const BUILD_STATES: ScreenState[] = [
       await setFaults(app.page, { isDiskFull: true });
       await app.pressButton('build.build');
       return app.getButton('common.retry');
+    },
+  },
+  {
+    name: 'build-unreadable-clip',
+    parameters: { library: 'edgeCases' },
+    expectedConsoleError: MISSING_FILE_ERROR,
+    async enterState(app) {
+      await app.openBook(MISSING_CLIP_TITLE);
+      await app.pressButton('build.build');
+      return app.getText('build.problem.heading');
     },
   },
   { name: 'build-finished', isMainState: true, enterState: buildBook },

@@ -1,6 +1,11 @@
-import { setFaults } from '../browser/previewPage';
+import { writeNewBook } from '../browser/editorActions';
+import { holdOperation, releaseOperation, setFaults } from '../browser/previewPage';
 import { BUILT_TITLE, DRAFT_TITLE, MISSING_FILE_ERROR, NO_BODY_TITLE } from './sampleTitles';
 import type { ScreenState } from './screenState';
+
+function getSpinner({ page, t }) {
+  return page.getByRole('progressbar', { name: t('common.loading') });
+}
 
 async function revealDeleteButton(app) {
   await app.pressButton('common.edit');
@@ -19,12 +24,30 @@ export const LIBRARY_STATES: ScreenState[] = [
   {
     name: 'library-loading',
     parameters: { heldOperation: 'readFile' },
-    enterState: async ({ page, t }) => page.getByRole('progressbar', { name: t('common.loading') }),
+    enterState: async (app) => getSpinner(app),
+  },
+  {
+    name: 'library-load-failed',
+    parameters: { heldOperation: 'writeFile' },
+    async enterState(app) {
+      await setFaults(app.page, { shouldFailWrites: true });
+      await releaseOperation(app.page, 'writeFile');
+      return app.getText('library.loadFailed.heading');
+    },
   },
   {
     name: 'library-empty',
     parameters: { library: 'empty' },
     enterState: async (app) => app.getButton('library.newBook'),
+  },
+  {
+    name: 'library-one-book',
+    parameters: { library: 'empty' },
+    async enterState(app) {
+      await writeNewBook(app, 'こうえんへ いきました。');
+      await app.pressButton('common.back');
+      return app.getText('library.bookCount', { count: 1 });
+    },
   },
   { name: 'library', isMainState: true, enterState: async (app) => app.getBookRow(BUILT_TITLE) },
   {
@@ -43,6 +66,15 @@ export const LIBRARY_STATES: ScreenState[] = [
     parameters: { library: 'edgeCases' },
     expectedConsoleError: MISSING_FILE_ERROR,
     enterState: scrollToUnreadableBook,
+  },
+  {
+    name: 'open-loading',
+    async enterState(app) {
+      await app.getBookRow(DRAFT_TITLE).waitFor();
+      await holdOperation(app.page, 'readFile');
+      await app.getBookRow(DRAFT_TITLE).click();
+      return getSpinner(app);
+    },
   },
   {
     name: 'open-failed',

@@ -64,6 +64,15 @@ export const RECORDING_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'recording-page-failed',
+    async enterState(app) {
+      await app.getBookRow(DRAFT_TITLE).waitFor();
+      await setFaults(app.page, { isDiskFull: true });
+      await app.getBookRow(DRAFT_TITLE).click();
+      return app.getText('common.pageFailed.heading');
+    },
+  },
+  {
     name: 'recording-starting',
     async enterState(app) {
       await app.openBook(DRAFT_TITLE);
@@ -85,6 +94,15 @@ export const RECORDING_STATES: ScreenState[] = [
       await holdOperation(app.page, 'stopCapture');
       await app.pressButton('recording.transport.stop');
       return app.getText('recording.phase.saving');
+    },
+  },
+  {
+    name: 'recording-undone',
+    async enterState(app) {
+      await recordTwoPhrases(app, RECORDED_TITLE);
+      await app.pressButton('recording.transport.stop');
+      await app.pressButton('recording.transport.undo');
+      return app.getButton('recording.transport.redo');
     },
   },
   {

@@ -10,6 +10,5 @@ export const LONG_TITLE = 'The Very Long Day';
 export const NO_BODY_TITLE = 'No Body Yet';
 export const MISSING_PICTURE_TITLE = 'Missing Picture';
 export const MISSING_CLIP_TITLE = 'Missing Clip';
-export const REBUILD_TITLE = 'Ready to Rebuild';
 
 export const MISSING_FILE_ERROR = /Failed to load resource/;

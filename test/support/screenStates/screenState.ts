@@ -1,12 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import type { PreviewParameters } from '../../../dev/preview/parameters';
-import { createAppDriver, type AppDriver } from '../browser/appDriver';
-import { openApp } from '../browser/previewPage';
-import type { Display } from './displays';
-
-/** Longer than the longest sheet transition. */
-const TRANSITION_WAIT_MS = 500;
+import type { AppDriver } from '../browser/appDriver';
 
 export interface ScreenState {
   name: string;
@@ -14,16 +9,8 @@ export interface ScreenState {
   isMainState?: boolean;
   parameters?: Partial<PreviewParameters>;
   expectedConsoleError?: RegExp;
+  /** Mono 44.1 kHz samples. The default is speech. */
+  microphoneInput?: Float32Array;
   /** Drives the app from Library, and returns an element that is visible only in this state. */
   enterState(app: AppDriver): Promise<Locator>;
-}
-
-export async function showScreenState(page: Page, state: ScreenState, display: Display) {
-  const { viewport, colorScheme, ...parameters } = display;
-  await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
-  await openApp(page, { ...parameters, ...state.parameters });
-  const stateElement = await state.enterState(createAppDriver(page, display.language));
-  await stateElement.waitFor();
-  await page.waitForTimeout(TRANSITION_WAIT_MS);
 }
