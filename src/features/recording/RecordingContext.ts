@@ -10,6 +10,7 @@ import type {
 
 interface RecordingContextValue {
   store: RecordingStore;
+  renderStore: RecordingStore;
   pageRef: RefObject<WebPageHandle | null>;
 }
 
@@ -25,7 +26,7 @@ export function useRecordingContext(): RecordingContextValue {
 export function useRecordingState<Value>(
   selectValue: (state: RecordingStoreState) => Value,
 ): Value {
-  return useStore(useRecordingContext().store, selectValue);
+  return useStore(useRecordingContext().renderStore, selectValue);
 }
 
 export function useRecordingActions(): RecordingActions {

@@ -7,6 +7,7 @@ import type { WebPageHandle } from '@/services/views';
 import { useServices, useShowToast, useStores } from '@/state/AppContext';
 import { createRecordingStore } from '@/state/recording/createRecordingStore';
 
+import { createRenderStore } from './createRenderStore';
 import { describeNotice } from './describeNotice';
 import { RecordingContext } from './RecordingContext';
 
@@ -24,10 +25,10 @@ export function RecordingProvider({
   const { library: libraryStore, undoStatesByBookId } = useStores();
   const showToast = useShowToast();
   const pageRef = useRef<WebPageHandle>(null);
-  const [context] = useState(() => ({
-    store: createRecordingStore({ bookId, libraryStore, services, undoStatesByBookId }),
-    pageRef,
-  }));
+  const [context] = useState(() => {
+    const store = createRecordingStore({ bookId, libraryStore, services, undoStatesByBookId });
+    return { store, renderStore: createRenderStore(store), pageRef };
+  });
   const { store } = context;
 
   useFocusEffect(

@@ -2,6 +2,7 @@
 import { PHRASE_CLASS } from '@/page/markupNames';
 
 import { createCommandRunner } from './createCommandRunner';
+import { groupParagraphs } from './groupParagraphs';
 import { preparePhraseElements } from './phraseElements';
 import { COMMAND_FUNCTION_NAME, VIDEO_TILE_CLASS, type PageMessage } from './protocol';
 import { replaceMissingPictures } from './replaceMissingPictures';
@@ -34,6 +35,7 @@ function handleKeyDown(event: KeyboardEvent): void {
   postPageMessage({ type: 'key', code: event.code, isRepeat: event.repeat });
 }
 
+groupParagraphs();
 replaceMissingPictures();
 Object.assign(window, { [COMMAND_FUNCTION_NAME]: createCommandRunner(phraseElements) });
 document.addEventListener('click', handleClick);

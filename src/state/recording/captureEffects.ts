@@ -4,7 +4,7 @@ import { createCaptureSession, type CaptureSession } from '@/storage/capture/cap
 import { createThrottledYield } from '@/storage/capture/createThrottledYield';
 import type { Capture } from '@/storage/capture/journal';
 
-import { appendLevel, resetLevels } from './levelStore';
+import { createLevelListener, resetLevels } from './levelStore';
 import type { EffectContext } from './recordingStoreTypes';
 import { saveRemainingCaptures } from './recoverCaptures';
 import { saveCapture, type SaveOptions } from './saveCapture';
@@ -35,7 +35,7 @@ export function createCaptureEffects(context: EffectContext): CaptureEffects {
   return {
     async startCapture() {
       session = createCaptureSession(services, bookId, {
-        onLevel: (levelDb) => appendLevel(levelStore, levelDb),
+        onLevel: createLevelListener(levelStore),
         onFault: (cause) => dispatchEvent({ type: 'captureInterrupted', cause }),
       });
       const cause = await session.startCapture();

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { clampNumber } from '@/domain/clampNumber';
 
 const LEVEL_HISTORY_LENGTH = 14;
+/** Ten levels a second, which is as often as Android's meter changes. */
+const SAMPLES_PER_LEVEL = 2;
 const METER_FLOOR_DB = -55;
 const METER_CEILING_DB = -10;
 
@@ -14,9 +16,20 @@ export function createLevelStore(): LevelStore {
   return createStore(() => ({ levels }));
 }
 
-export function appendLevel(store: LevelStore, levelDb: number): void {
-  const level = clampNumber((levelDb - METER_FLOOR_DB) / (METER_CEILING_DB - METER_FLOOR_DB), 0, 1);
-  store.setState(({ levels }) => ({ levels: [...levels.slice(1), level] }));
+/** Returns a listener that appends the peak of each SAMPLES_PER_LEVEL meter samples to `store`. */
+export function createLevelListener(store: LevelStore): (levelDb: number) => void {
+  const pendingLevelsDb: number[] = [];
+  return (levelDb) => {
+    pendingLevelsDb.push(levelDb);
+    if (pendingLevelsDb.length < SAMPLES_PER_LEVEL) return;
+    const peakDb = Math.max(...pendingLevelsDb.splice(0));
+    const level = clampNumber(
+      (peakDb - METER_FLOOR_DB) / (METER_CEILING_DB - METER_FLOOR_DB),
+      0,
+      1,
+    );
+    store.setState(({ levels }) => ({ levels: [...levels.slice(1), level] }));
+  };
 }
 
 export function resetLevels(store: LevelStore): void {

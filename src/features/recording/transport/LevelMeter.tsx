@@ -15,7 +15,7 @@ function getBarPath(level: number, index: number): string {
   return `M${(index + 0.5) * BAR_PITCH} ${(METER_HEIGHT - length) / 2}v${length}`;
 }
 
-/** Recent input levels as one path, so an update changes one attribute and causes no layout. */
+/** Recent input levels as one path, so an update changes one attribute. */
 export function LevelMeter(): ReactElement {
   const colors = useColors();
   const levelStore = useRecordingState((state) => state.levelStore);

@@ -44,7 +44,8 @@ export const TransportButton = memo(function TransportButton({
 
   function handlePress(): void {
     onPress();
-    pageRef.current?.requestFocus();
+    // A focus change in the same task would delay the highlight.
+    setTimeout(() => pageRef.current?.requestFocus(), 0);
   }
 
   return (
