@@ -38,7 +38,7 @@ test('an edited phrase loses its clip and the others keep theirs', async () => {
   expect(getClipPaths(await leaveEditor(app))).toEqual([titlePath, firstPath, undefined, lastPath]);
 });
 
-test('a typo that is typed and later corrected ends with every clip in place', async () => {
+test('a typo that is typed and later corrected retains every clip', async () => {
   const app = await openBodyEdit({ bodyRaw: REPEATED_BODY }, saveRecordedBook);
   await enterText('Body', 'はいい。雨です。はい。');
   await reopenBodyEdit();
@@ -48,7 +48,7 @@ test('a typo that is typed and later corrected ends with every clip in place', a
   expect(getClipPaths(await leaveEditor(app))).toEqual(getClipPaths(app.document));
 });
 
-test('a split option that is turned on and later off ends with every clip in place', async () => {
+test('a split option that is turned on and later off retains every clip', async () => {
   const app = await openBodyEdit({ bodyRaw: SPACED_BODY }, saveRecordedBook);
   await toggleCheckbox('Also spaces');
   await pressButton('Change phrases');
@@ -60,7 +60,7 @@ test('a split option that is turned on and later off ends with every clip in pla
   expect(getClipPaths(await leaveEditor(app))).toEqual(getClipPaths(app.document));
 });
 
-test('Convert to full-width ends with every clip in place', async () => {
+test('Convert to full-width retains every clip', async () => {
   const fields = { direction: 'vertical', heading: 'No.1', bodyRaw: 'A,Bが3つ。ｶﾞﾑも。' } as const;
   const app = await openBodyEdit(fields, saveRecordedBook);
 

@@ -27,7 +27,7 @@ const tokenArbitrary = fc.oneof(
   { arbitrary: fc.constantFrom(...WHITESPACE), weight: 1 },
 );
 
-export const lineArbitrary = fc.string({ unit: tokenArbitrary, maxLength: 20, size: 'max' });
+const lineArbitrary = fc.string({ unit: tokenArbitrary, maxLength: 20, size: 'max' });
 
 /** Mixed Japanese and English with dense punctuation and blank lines. */
 export const bodyArbitrary = fc
@@ -35,7 +35,7 @@ export const bodyArbitrary = fc
   .map((lines) => lines.join('\n'));
 
 /** A paragraph from a vocabulary so small that most of its phrases occur elsewhere too. */
-export const repetitiveParagraphArbitrary = fc.string({
+const repetitiveParagraphArbitrary = fc.string({
   unit: fc.constantFrom('ごんは、', 'また ごんは、', 'はしった。', 'Run. Run!'),
   minLength: 1,
   maxLength: 4,
