@@ -5,7 +5,7 @@ export type BuildFailure =
   /** `byteLength` is the estimated size of the EPUB. Nothing was written. */
   | { reason: 'insufficientSpace' | 'tooLarge'; byteLength: number }
   /** The phrase has no clip, its file is missing or corrupt, or its format is not the book's. */
-  | { reason: 'missingClip' | 'unreadableClip' | 'clipFormat'; phraseId: string }
+  | { reason: 'missingClip' | 'unreadableClip'; phraseId: string }
   /** The item's file is missing or has another size. */
   | { reason: 'unreadableMedia'; mediaId: string };
 

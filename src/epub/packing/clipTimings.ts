@@ -1,7 +1,7 @@
-import type { AudioFormat, BookDocument, Clip } from '@/domain/book';
+import type { BookDocument, Clip } from '@/domain/book';
 import { getClipsByPhraseId, getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 import type { ClipTiming } from '@/epub/clipTiming';
-import { findFormatMismatch, getDurationMs } from '@/media/audio/aac';
+import { getDurationMs } from '@/media/audio/aac';
 
 import { BuildError } from './BuildError';
 
@@ -18,7 +18,7 @@ export interface TimedClip extends ClipTiming {
  * Returns each spoken phrase's range in the narration. Times come from cumulative packet counts, so
  * they cannot drift, and each clipEndMs equals the next clipBeginMs.
  *
- * @throws BuildError when a spoken phrase has no clip, or a clip's format is not the first clip's.
+ * @throws BuildError when a spoken phrase has no clip in the book's audio format.
  */
 export function getClipTimings(document: BookDocument): TimedClip[] {
   const clipByPhraseId = getClipsByPhraseId(document);
@@ -28,12 +28,11 @@ export function getClipTimings(document: BookDocument): TimedClip[] {
   for (const phrase of getSpokenPhrases(document)) {
     const clip = clipByPhraseId.get(phrase.id);
     if (!clip) {
-      const message = `phraseId ${phrase.id} has no clip`;
+      const message = `phraseId ${phrase.id} has no clip in the book's audio format`;
       throw new BuildError({ reason: 'missingClip', phraseId: phrase.id }, message);
     }
-    const format = timedClips[0]?.clip.format ?? clip.format;
-    checkClipFormat(clip, format);
 
+    const { format } = clip;
     const minPacketCount = Math.ceil(MIN_CLIP_DURATION_MS / getDurationMs(format, 1));
     const paddingPacketCount = Math.max(0, minPacketCount - clip.packetCount);
     const clipBeginMs = getDurationMs(format, packetIndex);
@@ -56,11 +55,4 @@ export function countPackets(timedClips: readonly TimedClip[]): number {
     (total, { clip, paddingPacketCount }) => total + clip.packetCount + paddingPacketCount,
     0,
   );
-}
-
-function checkClipFormat(clip: Clip, bookFormat: AudioFormat): void {
-  const mismatch = findFormatMismatch(clip.format, bookFormat);
-  if (mismatch !== null) {
-    throw new BuildError({ reason: 'clipFormat', phraseId: clip.phraseId }, mismatch);
-  }
 }
