@@ -5,8 +5,8 @@ import { clampNumber } from '@/domain/clampNumber';
 const LEVEL_HISTORY_LENGTH = 14;
 /** Ten levels a second, which is as often as Android's meter changes. */
 const SAMPLES_PER_LEVEL = 2;
-const METER_FLOOR_DB = -55;
-const METER_CEILING_DB = -10;
+const METER_FLOOR_DB = -45;
+const METER_CEILING_DB = -5;
 
 /** Recent input levels from 0 to 1, oldest first. A store of its own, so only the meter renders. */
 export type LevelStore = StoreApi<{ levels: readonly number[] }>;
