@@ -3,6 +3,8 @@ const transform = { '\\.(m?js|tsx?)$': 'babel-jest' };
 module.exports = {
   // The first render of the app transforms React Native, which exceeds the 5 s default.
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'unit',
