@@ -1,6 +1,8 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppBar } from '@/components/AppBar';
 import { BarButton } from '@/components/BarButton';
@@ -34,6 +36,7 @@ function LoadedPreview({
   const { t } = useTranslation();
   const shareIcon = useShareIcon();
   const buildFlow = useBuildFlow(document);
+  const bottomInset = useSafeAreaInsets().bottom;
   const { isShort } = useWindowLayout();
   const { pageProps, themeName, applyTheme, pausePlayback } = usePreviewPage(document.book.id);
   const themeControl = (
@@ -70,6 +73,7 @@ function LoadedPreview({
       </AppBar>
       {!isShort && themeControl}
       <LocalPage {...pageProps} />
+      <View style={{ height: bottomInset, backgroundColor: pageProps.backgroundColor }} />
       <BuildSheet document={document} flow={buildFlow} />
     </Screen>
   );
