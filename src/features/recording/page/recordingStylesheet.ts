@@ -1,4 +1,4 @@
-import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
+import { HIGHLIGHT_CLASS, PHRASE_CLASS, STORY_ID } from '@/page/markupNames';
 import {
   CURSOR_CLASS,
   LOCKED_CLASS,
@@ -19,10 +19,12 @@ function declareColors(colors: Colors): string {
 
 /**
  * Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. The page is
- * hidden until the first setAppearance command, so that it never flashes in the wrong scheme.
+ * hidden until the first setAppearance command, so that it never flashes in the wrong scheme. Until
+ * then only the start of the story is laid out, which loads the font.
  */
 export const RECORDING_STYLESHEET = `
 html:not([data-scheme]) { visibility: hidden; }
+html:not([data-scheme]) #${STORY_ID} > :not(:first-child) { display: none; }
 html[data-scheme=light] { ${declareColors(light)} }
 html[data-scheme=dark] { ${declareColors(dark)} }
 body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }

@@ -9,30 +9,34 @@ import { useScheme } from '@/theme/useTheme';
 
 import { getPageCommands } from './getPageCommands';
 
+function createCommandScript(command: PageCommand): string {
+  return `window.${COMMAND_FUNCTION_NAME}?.(${JSON.stringify(command)});`;
+}
+
 /** Sends each change of state to the page, and the whole state whenever `loadCount` increases. */
 export function usePageCommands(spokenPhrases: Phrase[], loadCount: number): void {
   const { store, pageRef } = useRecordingContext();
   const textSize = useStore(useStores().settings, (state) => state.recordTextSize);
   const scheme = useScheme();
 
-  const sendCommand = useCallback(
-    (command: PageCommand) => {
-      if (loadCount === 0) return;
-      pageRef.current?.runScript(`window.${COMMAND_FUNCTION_NAME}?.(${JSON.stringify(command)});`);
+  const sendCommands = useCallback(
+    (commands: PageCommand[]) => {
+      if (loadCount === 0 || commands.length === 0) return;
+      pageRef.current?.runScript(commands.map(createCommandScript).join(''));
     },
     [loadCount, pageRef],
   );
 
   useEffect(
-    () => sendCommand({ type: 'setAppearance', textSize, scheme }),
-    [sendCommand, textSize, scheme],
+    () => sendCommands([{ type: 'setAppearance', textSize, scheme }]),
+    [sendCommands, textSize, scheme],
   );
 
   // A direct subscription moves the highlight without waiting for React to render the press.
   useEffect(() => {
-    getPageCommands(spokenPhrases, store.getState()).forEach(sendCommand);
+    sendCommands(getPageCommands(spokenPhrases, store.getState()));
     return store.subscribe((view, previousView) => {
-      getPageCommands(spokenPhrases, view, previousView).forEach(sendCommand);
+      sendCommands(getPageCommands(spokenPhrases, view, previousView));
     });
-  }, [sendCommand, spokenPhrases, store]);
+  }, [sendCommands, spokenPhrases, store]);
 }
