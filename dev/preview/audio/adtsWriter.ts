@@ -1,7 +1,11 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import { AdtsOutputFormat, AudioSample, AudioSampleSource, NullTarget, Output } from 'mediabunny';
 
+import { concatBytes, sumByteLengths } from '@/media/bytes';
+
 const BITS_PER_SECOND = 64_000;
+/** Half a second of audio. */
+const WRITE_BUFFER_BYTE_LENGTH = 4096;
 
 /** The encoder puts one packet of priming samples before the input. */
 export const ENCODER_DELAY_SAMPLE_COUNT = 1024;
@@ -10,63 +14,54 @@ export const ENCODER_DELAY_SAMPLE_COUNT = 1024;
 registerAacEncoder();
 
 interface AdtsWriter {
-  writeSamples(samples: Float32Array): void;
-  /** Resolves once the encoder has accepted every sample written so far. */
-  waitForEncoder(): Promise<void>;
-  /** Flushes the encoder. Rejects with the first encoding or append error. */
+  /** Resolves once the encoder has accepted `samples` and all earlier samples. */
+  writeSamples(samples: Float32Array): Promise<void>;
+  /** Flushes the encoder and the write buffer. */
   close(): Promise<void>;
 }
 
-/** Encodes mono samples as AAC-LC, and passes whole ADTS frames to `appendBytes` as it goes. */
+/** Encodes mono samples as AAC-LC, and passes whole ADTS frames to `onBytes` as its buffer fills. */
 export function createAdtsWriter(
   sampleRate: number,
-  appendBytes: (bytes: Uint8Array) => Promise<void>,
+  onBytes: (bytes: Uint8Array) => void,
 ): AdtsWriter {
-  const pendingSamples: AudioSample[] = [];
-  const pendingFrames: Uint8Array<ArrayBuffer>[] = [];
+  const bufferedFrames: Uint8Array[] = [];
   const source = new AudioSampleSource({ codec: 'aac', bitrate: BITS_PER_SECOND });
   const output = new Output({
-    format: new AdtsOutputFormat({ onFrame: (frame) => pendingFrames.push(frame.slice()) }),
+    format: new AdtsOutputFormat({ onFrame: bufferFrame }),
     target: new NullTarget(),
   });
   output.addAudioTrack(source);
-  let lastTask = output.start();
+  let lastWrite = output.start();
   let sampleCount = 0;
 
-  async function appendPendingFrames(): Promise<void> {
-    if (pendingFrames.length === 0) return;
-    await appendBytes(new Uint8Array(await new Blob(pendingFrames.splice(0)).arrayBuffer()));
+  function flushBuffer(): void {
+    onBytes(concatBytes(bufferedFrames.splice(0)));
   }
 
-  /** Takes the whole backlog, so slow storage gets larger appends and not a growing queue. */
-  async function encodePendingSamples(): Promise<void> {
-    for (const sample of pendingSamples.splice(0)) {
-      await source.add(sample);
-      sample.close();
-    }
-    await appendPendingFrames();
+  function bufferFrame(frame: Uint8Array): void {
+    bufferedFrames.push(frame.slice());
+    if (sumByteLengths(bufferedFrames) >= WRITE_BUFFER_BYTE_LENGTH) flushBuffer();
   }
 
   return {
     writeSamples(data) {
       const timestamp = sampleCount / sampleRate;
       sampleCount += data.length;
-      pendingSamples.push(
-        new AudioSample({ data, format: 'f32', numberOfChannels: 1, sampleRate, timestamp }),
-      );
-      lastTask = lastTask.then(encodePendingSamples);
-      // Like a phone's recorder, it has no error callback; close() rethrows the error.
-      lastTask.catch(() => undefined);
+      const sample = new AudioSample({
+        data,
+        format: 'f32',
+        numberOfChannels: 1,
+        sampleRate,
+        timestamp,
+      });
+      lastWrite = lastWrite.then(() => source.add(sample)).finally(() => sample.close());
+      return lastWrite;
     },
-    waitForEncoder: () => lastTask,
     async close() {
-      try {
-        await lastTask;
-      } finally {
-        for (const sample of pendingSamples) sample.close();
-        await output.finalize();
-      }
-      await appendPendingFrames();
+      await lastWrite;
+      await output.finalize();
+      flushBuffer();
     },
   };
 }

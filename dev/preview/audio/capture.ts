@@ -1,59 +1,77 @@
-import { SAMPLES_PER_PACKET } from '@/media/audio/aac';
 import type { CaptureListener } from '@/services/audio';
 
-import { createAdtsWriter, ENCODER_DELAY_SAMPLE_COUNT } from './adtsWriter';
+import { SAMPLE_RATE, type EncoderCommand, type EncoderMessage } from './encoderProtocol';
+import EncoderWorker from './encoderWorker?worker';
 import { openMicrophone } from './microphone';
-
-const SAMPLE_RATE = 44_100;
-const MIN_LEVEL_DB = -160;
-/** The encoder loads on its first input. Silence that fills its queue makes it load before speech. */
-const WARM_UP_PACKET_COUNT = 4;
 
 export interface Capture {
   /** Discards all further input and reports the loss, as a phone does during a call. */
   loseInput(): void;
+  /** Rejects with the first encoding or append error. */
   close(): Promise<void>;
 }
 
-function getAverageLevelDb(samples: Float32Array): number {
-  const meanSquare = samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length;
-  return Math.max(MIN_LEVEL_DB, 10 * Math.log10(meanSquare));
+function waitForMessage(encoder: Worker, expectedType: EncoderMessage['type']): Promise<void> {
+  return new Promise((resolve, reject) => {
+    encoder.addEventListener('message', ({ data }: MessageEvent<EncoderMessage>) => {
+      if (data.type === expectedType) resolve();
+    });
+    encoder.addEventListener('error', ({ message }) =>
+      reject(new Error(`the encoder worker failed before message ${expectedType}: ${message}`)),
+    );
+  });
 }
 
-/** Connects the microphone to the encoder and to `listener`. */
+/** Connects the microphone to an encoder worker, and that to `listener` and `appendBytes`. */
 export async function openCapture(
   listener: CaptureListener,
   appendBytes: (bytes: Uint8Array) => Promise<void>,
 ): Promise<Capture> {
-  const writer = createAdtsWriter(SAMPLE_RATE, appendBytes);
-  for (let index = 0; index < WARM_UP_PACKET_COUNT; index++) {
-    writer.writeSamples(new Float32Array(SAMPLES_PER_PACKET));
-  }
-  await writer.waitForEncoder();
-  let fileSampleCount = ENCODER_DELAY_SAMPLE_COUNT + WARM_UP_PACKET_COUNT * SAMPLES_PER_PACKET;
+  const encoder = new EncoderWorker();
+  const encoderEnd = waitForMessage(encoder, 'ended');
+  let lastAppend = Promise.resolve();
   let hasInput = true;
+
+  encoder.onmessage = ({ data }: MessageEvent<EncoderMessage>) => {
+    if (data.type === 'progress' && hasInput) listener.onProgress(data.progress);
+    if (data.type === 'bytes') {
+      lastAppend = lastAppend.then(() => appendBytes(data.bytes));
+      // Like a phone's recorder, it has no error callback; close() rethrows the error.
+      lastAppend.catch(() => undefined);
+    }
+  };
+
+  function endInput(): void {
+    encoder.postMessage({ type: 'end' } satisfies EncoderCommand);
+  }
 
   function loseInput(): void {
     if (!hasInput) return;
     hasInput = false;
+    endInput();
     listener.onInputLost();
   }
 
-  function onSamples(samples: Float32Array): void {
-    if (!hasInput) return;
-    writer.writeSamples(samples);
-    fileSampleCount += samples.length;
-    const positionMs = (fileSampleCount * 1000) / SAMPLE_RATE;
-    listener.onProgress({ positionMs, levelDb: getAverageLevelDb(samples) });
-  }
-
-  const microphone = await openMicrophone(SAMPLE_RATE, { onSamples, onDisconnect: loseInput });
+  await waitForMessage(encoder, 'ready');
+  const microphone = await openMicrophone(SAMPLE_RATE, loseInput).catch((error: unknown) => {
+    encoder.terminate();
+    throw error;
+  });
+  const { blockPort } = microphone;
+  encoder.postMessage({ type: 'start', blockPort } satisfies EncoderCommand, [blockPort]);
+  await waitForMessage(encoder, 'progress');
 
   return {
     loseInput,
     async close() {
-      await microphone.close();
-      await writer.close();
+      endInput();
+      try {
+        await encoderEnd;
+      } finally {
+        encoder.terminate();
+        await microphone.close();
+      }
+      await lastAppend;
     },
   };
 }
