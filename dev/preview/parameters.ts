@@ -15,7 +15,7 @@ const parametersSchema = z.strictObject({
     .transform((list) => list.split(','))
     .pipe(z.tuple([insetSchema, insetSchema, insetSchema, insetSchema]))
     .default([0, 0, 0, 0]),
-  library: z.enum(['samples', 'empty', 'large', 'edgeCases']).default('samples'),
+  library: z.enum(['samples', 'empty', 'large', 'long', 'edgeCases']).default('samples'),
   hasSoftKeyboard: z.stringbool().default(false),
   /** Held from the first render, for states that exist only during start-up. */
   heldOperation: z.enum(OPERATION_NAMES).optional(),

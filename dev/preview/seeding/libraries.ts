@@ -4,7 +4,12 @@ import { getBookFilePath, MEDIA_DIRECTORY } from '@/storage/fileLayout';
 import { listRevisionPaths, readRevision } from '@/storage/revisionFiles';
 
 import { SUNFLOWER_STORY, WHALE_STORY } from '../../samples/englishStories';
-import { createCountingBook, createShortDrafts } from '../../samples/generatedBooks';
+import {
+  createCountingBook,
+  createShortDrafts,
+  createSingleParagraphBook,
+  createVerticalRubyBook,
+} from '../../samples/generatedBooks';
 import type { SampleBook } from '../../samples/sampleBook';
 import { STORIES } from '../../samples/stories';
 import type { LibraryName } from '../parameters';
@@ -50,6 +55,12 @@ export const BOOKS_BY_LIBRARY: Record<LibraryName, LibraryBook[]> = {
   samples: STORIES,
   empty: [],
   large: [...STORIES, ...createShortDrafts().slice(STORIES.length)],
+  long: [
+    createCountingBook(30),
+    createCountingBook(3000),
+    createSingleParagraphBook(3000),
+    createVerticalRubyBook(3000),
+  ],
   edgeCases: [
     { fields: LONGEST_FIELDS },
     { fields: { title: 'No Body Yet' } },

@@ -8,6 +8,7 @@ const LIBRARY_LABELS: Record<LibraryName, string> = {
   samples: 'Sample books',
   empty: 'Empty',
   large: '200 books',
+  long: 'Long books',
   edgeCases: 'Edge cases',
 };
 
