@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { clampNumber } from '@/domain/clampNumber';
 
-const LEVEL_HISTORY_LENGTH = 14;
+export const LEVEL_HISTORY_LENGTH = 14;
 /** Ten levels a second, which is as often as Android's meter changes. */
 const SAMPLES_PER_LEVEL = 2;
 const METER_FLOOR_DB = -45;

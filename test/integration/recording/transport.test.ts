@@ -69,12 +69,7 @@ test('a meter update renders only the meter', async () => {
   await app.advanceTime(500);
 
   const renderedElements = getHostElements().filter((element) => !previousProps.has(element.props));
-  expect(renderedElements.map((element) => element.type)).toEqual([
-    'View',
-    'RNSVGSvgView',
-    'RNSVGGroup',
-    'RNSVGPath',
-  ]);
+  expect(renderedElements.map((element) => element.type)).toEqual(['RNSVGPath']);
 });
 
 test('Again drops what was said before it', async () => {
