@@ -3,6 +3,8 @@
 /** The section that holds the title, the text and the media. */
 export const STORY_ID = 'story';
 export const HEADING_ID = 'heading';
+/** On a paragraph that follows a blank line. */
+export const STANZA_START_CLASS = 'stanza-start';
 
 /** On the span of each spoken phrase. */
 export const PHRASE_CLASS = 'phrase';

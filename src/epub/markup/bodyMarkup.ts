@@ -5,7 +5,7 @@ import { getMediaItemsByParagraph } from '@/domain/mediaPlacement';
 import { getPhraseField, isBodyPhrase } from '@/domain/phrases/splitPhrases';
 import { hasBlankLine } from '@/domain/text/lines';
 import { getBookLabels } from '@/epub/bookLabels';
-import { HEADING_ID, STORY_ID } from '@/page/markupNames';
+import { HEADING_ID, STANZA_START_CLASS, STORY_ID } from '@/page/markupNames';
 
 import { getMediaLabel, renderFigure, renderPicture } from './mediaMarkup';
 import { renderPhrase } from './phraseMarkup';
@@ -30,7 +30,7 @@ function wrapParagraph(document: BookDocument, firstPhrase: Phrase, markup: stri
   if (firstPhrase.isTitle) return `<h1>${markup}</h1>`;
   if (firstPhrase.isHeading) return `<h2 id="${HEADING_ID}">${markup}</h2>`;
   if (firstPhrase.isBlank) return '<div class="empty-line"></div>';
-  if (isStanzaStart(document, firstPhrase)) return `<p class="stanza-start">${markup}</p>`;
+  if (isStanzaStart(document, firstPhrase)) return `<p class="${STANZA_START_CLASS}">${markup}</p>`;
   return `<p>${markup}</p>`;
 }
 

@@ -1,4 +1,9 @@
-import { MEDIA_CLASS, MEDIA_CONTENT_CLASS, PLAYER_IDS } from '@/page/markupNames';
+import {
+  MEDIA_CLASS,
+  MEDIA_CONTENT_CLASS,
+  PLAYER_IDS,
+  STANZA_START_CLASS,
+} from '@/page/markupNames';
 
 import type { TextLayout } from './textLayout';
 import { ID_SPECIFICITY } from './themeOverrides';
@@ -41,7 +46,7 @@ export function renderFlowRules({ language, isVertical, hasRuby }: TextLayout): 
 }
 .story h1 { font-size: 1.3em; line-height: ${hasRuby ? 'inherit' : 1.75}; letter-spacing: 0.02em; word-spacing: 0.08em; }
 .story h2 { font-size: 1.1em; line-height: inherit; }
-.story .stanza-start { margin-${blockStart}: 1.6em; }
+.story .${STANZA_START_CLASS} { margin-${blockStart}: 1.6em; }
 .empty-line { ${blockSize}: 1em; }
 #${PLAYER_IDS.root} { margin-${blockEnd}: 0.6em; }
 #${PLAYER_IDS.audio} { max-width: 100%; }

@@ -1,7 +1,7 @@
 /** The in-book player, for reading systems that run scripts but play no Media Overlays. */
+import { getElement } from '@/page/getElement';
 import { PHRASE_CLASS, PLAYER_IDS } from '@/page/markupNames';
 
-import { getElement } from './getElement';
 import { NarrationPlayer } from './NarrationPlayer';
 import { readPhraseClips } from './phraseClips';
 import { setUpControls } from './playerControls';

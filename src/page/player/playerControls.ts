@@ -1,6 +1,6 @@
+import { getElement } from '@/page/getElement';
 import { PLAYER_IDS, PLAYING_CLASS } from '@/page/markupNames';
 
-import { getElement } from './getElement';
 import type { NarrationPlayer } from './NarrationPlayer';
 import type { TapAction } from './tapListener';
 

@@ -1,6 +1,5 @@
+import { getElement } from '@/page/getElement';
 import { PLAYER_IDS } from '@/page/markupNames';
-
-import { getElement } from './getElement';
 
 /** An engine without the video codec still plays the audio track, and raises no error. */
 function isVideoUnplayable(video: HTMLVideoElement): boolean {

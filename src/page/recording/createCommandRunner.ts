@@ -1,3 +1,5 @@
+import { runAfterPaint } from '@/page/runAfterPaint';
+
 import { markCurrent, setClipState, unmarkCurrent } from './phraseElements';
 import { LOCKED_CLASS, type PageCommand } from './protocol';
 import { revealPhrases } from './revealPhrases';
@@ -22,10 +24,10 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
         const previousElement = currentElement;
         currentElement = phraseElements[command.index];
         nextElement = phraseElements[command.index + 1];
-        // Measuring before the class change avoids a forced style recalculation.
-        revealCurrent(previousElement !== undefined);
         unmarkCurrent(previousElement);
         markCurrent(currentElement, command.isHighlighted);
+        if (previousElement === undefined) revealCurrent(false);
+        else runAfterPaint(() => revealCurrent(true));
         break;
       }
       case 'setClipStates':

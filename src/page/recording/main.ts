@@ -1,8 +1,9 @@
 /** The Recording page: it draws what the screen commands, and posts taps and key presses. */
-import { PHRASE_CLASS } from '@/page/markupNames';
+import { getElement } from '@/page/getElement';
+import { PHRASE_CLASS, STORY_ID } from '@/page/markupNames';
 
 import { createCommandRunner } from './createCommandRunner';
-import { groupParagraphs } from './groupParagraphs';
+import { groupPhrases } from './groupPhrases';
 import { preparePhraseElements } from './phraseElements';
 import { COMMAND_FUNCTION_NAME, VIDEO_TILE_CLASS, type PageMessage } from './protocol';
 import { replaceMissingPictures } from './replaceMissingPictures';
@@ -35,7 +36,7 @@ function handleKeyDown(event: KeyboardEvent): void {
   postPageMessage({ type: 'key', code: event.code, isRepeat: event.repeat });
 }
 
-groupParagraphs();
+groupPhrases(getElement(STORY_ID));
 replaceMissingPictures();
 Object.assign(window, { [COMMAND_FUNCTION_NAME]: createCommandRunner(phraseElements) });
 document.addEventListener('click', handleClick);

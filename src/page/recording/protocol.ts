@@ -19,6 +19,7 @@ export type PageMessage =
 /** The global function through which the page receives a PageCommand. */
 export const COMMAND_FUNCTION_NAME = 'runPageCommand';
 
+export const GROUP_CLASS = 'phrase-group';
 export const CURSOR_CLASS = 'has-cursor';
 export const LOCKED_CLASS = 'is-locked';
 export const VIDEO_TILE_CLASS = 'video-tile';

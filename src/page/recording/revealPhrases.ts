@@ -31,11 +31,11 @@ export function revealPhrases(current: Element, next: Element, isAnimated: boole
     { start: getBlockRange(current, isVertical).start, end: getBlockRange(next, isVertical).end },
     viewportSize,
   );
+  if (distance === 0) return;
   const isSmooth =
     isAnimated &&
     Math.abs(distance) < viewportSize &&
     !matchMedia('(prefers-reduced-motion: reduce)').matches;
-  if (distance === 0) return;
   window.scrollBy({
     ...(isVertical ? { left: -distance } : { top: distance }),
     behavior: isSmooth ? 'smooth' : 'auto',

@@ -1,6 +1,7 @@
-import { HIGHLIGHT_CLASS, PHRASE_CLASS, STORY_ID } from '@/page/markupNames';
+import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
 import {
   CURSOR_CLASS,
+  GROUP_CLASS,
   LOCKED_CLASS,
   MISSING_PICTURE_CLASS,
   SILENT_FLAG,
@@ -20,11 +21,15 @@ function declareColors(colors: Colors): string {
 /**
  * Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. The page is
  * hidden until the first setAppearance command, so that it never flashes in the wrong scheme. Until
- * then only the start of the story is laid out, which loads the font.
+ * then only the start of the story is laid out, which loads the font. Paint containment also clips,
+ * so a group has it only where the engine can add a margin to the clip.
  */
 export const RECORDING_STYLESHEET = `
 html:not([data-scheme]) { visibility: hidden; }
-html:not([data-scheme]) #${STORY_ID} > :not(:first-child) { display: none; }
+html:not([data-scheme]) .${GROUP_CLASS}:not(:first-child) { display: none; }
+@supports (overflow-clip-margin: 1em) {
+  .${GROUP_CLASS} { contain: paint; overflow-clip-margin: 1em; }
+}
 html[data-scheme=light] { ${declareColors(light)} }
 html[data-scheme=dark] { ${declareColors(dark)} }
 body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
