@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,24 +12,12 @@ import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
 import { SPACING } from '@/theme/metrics';
 
 import { useRecordingActions, useRecordingContext, useRecordingState } from './RecordingContext';
-
-/** Where the current row lands after a scroll, as a fraction of the list's height. */
-const CURRENT_ROW_POSITION = 0.2;
+import { useCurrentRowScroll } from './useCurrentRowScroll';
 
 /** The side pane's list. Rows subscribe singly, so a press re-renders two of them. */
 export function PhraseList({ document }: { document: BookDocument }): ReactElement {
-  const { store } = useRecordingContext();
   const phrases = useMemo(() => getSpokenPhrases(document), [document]);
-  const listRef = useRef<FlashListRef<Phrase>>(null);
-
-  useEffect(
-    () =>
-      store.subscribe(({ currentPhraseNumber }, previousState) => {
-        if (currentPhraseNumber === previousState.currentPhraseNumber) return;
-        revealRow(listRef.current, currentPhraseNumber - 1);
-      }),
-    [store],
-  );
+  const { listRef, revealCurrentRow } = useCurrentRowScroll();
 
   return (
     <View style={styles.pane}>
@@ -38,20 +26,12 @@ export function PhraseList({ document }: { document: BookDocument }): ReactEleme
         ref={listRef}
         data={phrases}
         keyExtractor={(phrase) => phrase.id}
-        onLoad={() => revealRow(listRef.current, store.getState().currentPhraseNumber - 1)}
+        onLoad={revealCurrentRow}
         contentContainerStyle={styles.rows}
         renderItem={({ item, index }) => <ListRow phrase={item} phraseNumber={index + 1} />}
       />
     </View>
   );
-}
-
-function revealRow(list: FlashListRef<Phrase> | null, index: number): void {
-  if (list === null) return;
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  // The first and the last visible rows may be cut off.
-  if (index > startIndex && index < endIndex - 1) return;
-  void list.scrollToIndex({ index, viewPosition: CURRENT_ROW_POSITION });
 }
 
 function ListCaption(): ReactElement {

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useRecordingContext } from '@/features/recording/RecordingContext';
+import { runAfterPaint } from '@/page/runAfterPaint';
 import { useWindowLayout } from '@/responsive/useWindowLayout';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { BAR_FONT_SCALE } from '@/theme/typography';
@@ -44,8 +45,7 @@ export const TransportButton = memo(function TransportButton({
 
   function handlePress(): void {
     onPress();
-    // A focus change in the same task would delay the highlight.
-    setTimeout(() => pageRef.current?.requestFocus(), 0);
+    runAfterPaint(() => pageRef.current?.requestFocus());
   }
 
   return (

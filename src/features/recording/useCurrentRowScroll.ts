@@ -1,0 +1,52 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Phrase } from '@/domain/book';
+
+import { useRecordingContext } from './RecordingContext';
+
+/** Where the current row lands after a scroll, as a fraction of the list's height. */
+const CURRENT_ROW_POSITION = 0.2;
+
+interface CurrentRowScroll {
+  listRef: RefObject<FlashListRef<Phrase> | null>;
+  revealCurrentRow(): void;
+}
+
+/** Scrolls the list of `listRef` whenever the current phrase is about to leave its view. */
+export function useCurrentRowScroll(): CurrentRowScroll {
+  const { renderStore } = useRecordingContext();
+  const listRef = useRef<FlashListRef<Phrase>>(null);
+  const isAnimated = !useReducedMotion();
+
+  const revealCurrentRow = useCallback(() => {
+    const index = renderStore.getState().currentPhraseNumber - 1;
+    if (listRef.current) revealRow(listRef.current, index, isAnimated);
+  }, [isAnimated, renderStore]);
+
+  useEffect(
+    () =>
+      renderStore.subscribe(({ currentPhraseNumber }, previousState) => {
+        if (currentPhraseNumber !== previousState.currentPhraseNumber) revealCurrentRow();
+      }),
+    [renderStore, revealCurrentRow],
+  );
+
+  return { listRef, revealCurrentRow };
+}
+
+function revealRow(list: FlashListRef<Phrase>, index: number, isAnimated: boolean): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  // The first and the last visible rows may be cut off.
+  if (index > startIndex && index < endIndex - 1) return;
+
+  const layout = list.getLayout(index);
+  if (layout && index >= startIndex && index <= endIndex) {
+    const offset = layout.y - list.getWindowSize().height * CURRENT_ROW_POSITION;
+    list.scrollToOffset({ offset: Math.max(0, offset), animated: isAnimated });
+  } else {
+    // This renders the list five times to measure the rows on the way, so it is kept for jumps.
+    void list.scrollToIndex({ index, viewPosition: CURRENT_ROW_POSITION });
+  }
+}
