@@ -51,6 +51,8 @@ export const TransportButton = memo(function TransportButton({
   return (
     <Touchable
       aria-label={label}
+      // The microphone would record Android's click sound.
+      android_disableSound
       isDisabled={!isEnabled}
       onPress={handlePress}
       style={[styles.button, { width: diameter }]}
