@@ -11,10 +11,15 @@ import { LoadingView } from './LoadingView';
 export interface LocalPageProps extends Omit<WebPageViewProps, 'url' | 'onLoadError'> {
   /** A new function writes and loads a new page, so it must be memoised. */
   renderHtml: PageRenderer;
+  onFailureChange?(hasFailed: boolean): void;
 }
 
 /** Writes a page to a file and shows it, with loading and error states. */
-export function LocalPage({ renderHtml, ...viewProps }: LocalPageProps): ReactElement {
+export function LocalPage({
+  renderHtml,
+  onFailureChange,
+  ...viewProps
+}: LocalPageProps): ReactElement {
   const { t } = useTranslation();
   const { WebPageView } = useServices();
   const { pageFiles } = useStores();
@@ -36,6 +41,8 @@ export function LocalPage({ renderHtml, ...viewProps }: LocalPageProps): ReactEl
   }, [hasFailed, pageFiles, renderHtml]);
 
   useEffect(() => () => void pageFile?.removePage(), [pageFile]);
+
+  useEffect(() => onFailureChange?.(hasFailed), [hasFailed, onFailureChange]);
 
   function retryPage(): void {
     setPageFile(null);

@@ -62,6 +62,7 @@ const ListRow = memo(function ListRow({ phrase, phraseNumber }: ListRowProps): R
   const isCaptured = useRecordingState(
     (state) => phraseNumber > state.capturedStartIndex && phraseNumber <= state.capturedEndIndex,
   );
+  const isCaptureActive = useRecordingState((state) => state.isCaptureActive);
   const clipState = isCaptured ? 'recorded' : getClipState(clip);
   const text = phrase.text.trim();
 
@@ -70,19 +71,18 @@ const ListRow = memo(function ListRow({ phrase, phraseNumber }: ListRowProps): R
     pageRef.current?.requestFocus();
   }
 
+  const row = (
+    <PhraseRow phraseNumber={phraseNumber} clip={clip} clipState={clipState} isSelected={isCurrent}>
+      <AppText>{text}</AppText>
+    </PhraseRow>
+  );
+  if (isCaptureActive) return row;
   return (
     <Touchable
       aria-label={`${phraseNumber}. ${text} ${t(`common.clipState.${clipState}`)}`}
       onPress={playPhrase}
     >
-      <PhraseRow
-        phraseNumber={phraseNumber}
-        clip={clip}
-        clipState={clipState}
-        isSelected={isCurrent}
-      >
-        <AppText>{text}</AppText>
-      </PhraseRow>
+      {row}
     </Touchable>
   );
 });

@@ -34,12 +34,17 @@ export function RecordingWorkspace({ document, status }: RecordingWorkspaceProps
   // A phone rarely has a keyboard, so there the hint takes up room only after a key press.
   const [hasKeyboard, setHasKeyboard] = useState(false);
   const shouldShowKeyboardHint = hasKeyboard || isRegular;
+  const [hasPageFailed, setHasPageFailed] = useState(false);
 
   return (
     <View style={[styles.workspace, isSideBySide && styles.sideBySide]}>
       <View style={styles.pageColumn}>
         <RecordingBanner />
-        <RecordingPage document={document} onKeyPress={() => setHasKeyboard(true)} />
+        <RecordingPage
+          document={document}
+          onKeyPress={() => setHasKeyboard(true)}
+          onFailureChange={setHasPageFailed}
+        />
         <ToastHost bottomOffset={isSideBySide ? bottomInset : 0} />
       </View>
       <View
@@ -53,7 +58,7 @@ export function RecordingWorkspace({ document, status }: RecordingWorkspaceProps
         {hasTwoPanes && <PhraseList document={document} />}
         {shouldShowKeyboardHint && <KeyboardHint />}
         {shouldShowKeyboardHint && <Divider />}
-        <Transport status={status} />
+        <Transport status={status} hasPageFailed={hasPageFailed} />
       </View>
     </View>
   );

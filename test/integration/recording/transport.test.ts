@@ -25,6 +25,15 @@ async function recordTwoPhrases() {
   return app;
 }
 
+async function openRecordingWithFailedPage() {
+  const app = await renderWithBook(FOUR_PHRASE_BOOK);
+  await findButton(/^Weather, /);
+  app.storage.setFaults({ isDiskFull: true });
+  await pressButton(/^Weather, /);
+  await findButton('Try again');
+  return app;
+}
+
 test('explains the one-press rule until the book has a clip', async () => {
   await openRecording();
 
@@ -50,6 +59,32 @@ test('disables Edit text and Play during a capture', async () => {
 
   expect(await findButton('Edit text')).toBeDisabled();
   expect(await findButton('Play')).toBeDisabled();
+});
+
+test('the rows of the phrase list are buttons only outside a capture', async () => {
+  const app = await openRecording();
+  await app.resizeWindow({ width: 1180, height: 820 });
+  await findButton('2. Monday Not recorded');
+
+  await startRecording();
+
+  expect(screen.queryByRole('button', { name: '2. Monday Not recorded' })).toBeNull();
+});
+
+test('disables Record while the page cannot be shown', async () => {
+  await openRecordingWithFailedPage();
+
+  expect(await findButton('Record')).toBeDisabled();
+});
+
+test('enables Record once Try again has shown the page', async () => {
+  const app = await openRecordingWithFailedPage();
+  app.storage.setFaults({ isDiskFull: false });
+
+  await pressButton('Try again');
+
+  await findCurrentPhrase();
+  expect(await findButton('Record')).toBeEnabled();
 });
 
 test('keeps the screen awake during a capture', async () => {

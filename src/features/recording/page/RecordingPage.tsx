@@ -16,10 +16,15 @@ import { VideoSheet } from './VideoSheet';
 interface RecordingPageProps {
   document: BookDocument;
   onKeyPress(): void;
+  onFailureChange(hasFailed: boolean): void;
 }
 
 /** The book's text in a web page, since React Native text has no ruby and no vertical writing. */
-export function RecordingPage({ document, onKeyPress }: RecordingPageProps): ReactElement {
+export function RecordingPage({
+  document,
+  onKeyPress,
+  onFailureChange,
+}: RecordingPageProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { store, pageRef } = useRecordingContext();
@@ -57,6 +62,7 @@ export function RecordingPage({ document, onKeyPress }: RecordingPageProps): Rea
         backgroundColor={colors.page}
         accessibilityLabel={t('recording.page')}
         onMessage={handleMessage}
+        onFailureChange={onFailureChange}
       />
       {video && (
         <VideoSheet

@@ -9,12 +9,17 @@ import { StatusLine } from './StatusLine';
 import { TextSizeSlider } from './TextSizeSlider';
 import { TransportButtons } from './TransportButtons';
 
-export function Transport({ status }: { status: BookStatus }): ReactElement {
+interface TransportProps {
+  status: BookStatus;
+  hasPageFailed: boolean;
+}
+
+export function Transport({ status, hasPageFailed }: TransportProps): ReactElement {
   return (
     <View style={styles.transport}>
-      <FirstRecordingHint />
+      {!hasPageFailed && <FirstRecordingHint />}
       <StatusLine status={status} />
-      <TransportButtons />
+      <TransportButtons hasPageFailed={hasPageFailed} />
       <TextSizeSlider />
     </View>
   );

@@ -18,7 +18,8 @@ import { TransportButton } from './TransportButton';
 
 const RECORD_BUTTON_ICONS = { record: Mic, next: ChevronsRight, finish: Check };
 
-export function TransportButtons(): ReactElement {
+/** Without the page there is no phrase to read, so `hasPageFailed` disables Record. */
+export function TransportButtons({ hasPageFailed }: { hasPageFailed: boolean }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'recording.transport' });
   const actions = useRecordingActions();
   const view = useRecordingState(
@@ -68,7 +69,7 @@ export function TransportButtons(): ReactElement {
         label={t(recordAction)}
         icon={RECORD_BUTTON_ICONS[recordAction]}
         fill="danger"
-        isEnabled={view.canRecord}
+        isEnabled={view.canRecord && !hasPageFailed}
         onPress={actions.pressRecord}
       />
       <TransportButton
