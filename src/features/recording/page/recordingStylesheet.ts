@@ -1,4 +1,4 @@
-import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
+import { HIGHLIGHT_CLASS, PHRASE_CLASS, STORY_ID } from '@/page/markupNames';
 import {
   CURSOR_CLASS,
   GROUP_CLASS,
@@ -26,7 +26,7 @@ function declareColors(colors: Colors): string {
  */
 export const RECORDING_STYLESHEET = `
 html:not([data-scheme]) { visibility: hidden; }
-html:not([data-scheme]) .${GROUP_CLASS}:not(:first-child) { display: none; }
+html:not([data-scheme]) #${STORY_ID} :not(:first-child) { display: none; }
 @supports (overflow-clip-margin: 1em) {
   .${GROUP_CLASS} { contain: paint; overflow-clip-margin: 1em; }
 }
