@@ -1,7 +1,7 @@
 import { HIGHLIGHT_CLASS } from '@/page/markupNames';
 
 import type { PhraseClip } from './phraseClips';
-import { findPageBreakFraction, revealPhrase, revealPhraseEnd } from './viewport';
+import { findPageBreak, revealLine, revealPhrase, type PageBreak } from './viewport';
 
 const SLOW_PLAYBACK_RATE = 0.75;
 /** One by one pauses this early, to allow for one frame and for audio that is already buffered. */
@@ -14,8 +14,8 @@ const MIN_PAGE_BREAK_LEAD_SECONDS = 0.3;
 /** Plays one audio element through, and moves the highlight by polling its time on each frame. */
 export class NarrationPlayer {
   private currentClip: PhraseClip | undefined;
-  /** The time at which the narration reaches the part of currentClip that is out of view. */
-  private pageBreakSeconds = Infinity;
+  /** Where currentClip continues out of view. */
+  private pageBreak: PageBreak | undefined;
   private isOneByOne = false;
   private hasPausedAtClipEnd = false;
   private frameRequestId = 0;
@@ -106,10 +106,16 @@ export class NarrationPlayer {
       this.hasPausedAtClipEnd = true;
     } else if (seconds >= clip.endSeconds) {
       this.highlightClipAt(seconds);
-    } else if (seconds >= this.pageBreakSeconds) {
-      this.pageBreakSeconds = Infinity;
-      revealPhraseEnd(clip.element);
+    } else if (this.pageBreak && seconds >= estimatePageBreakSeconds(clip, this.pageBreak)) {
+      this.crossPageBreak(clip.element, this.pageBreak);
     }
+  }
+
+  private crossPageBreak(element: Element, { lineIndex }: PageBreak): void {
+    revealLine(element, lineIndex);
+    const nextBreak = findPageBreak(element);
+    // The break is unchanged in a reading app that did not move the page.
+    this.pageBreak = nextBreak && nextBreak.lineIndex > lineIndex ? nextBreak : undefined;
   }
 
   private highlightClipAt(seconds: number): void {
@@ -124,14 +130,15 @@ export class NarrationPlayer {
     clip?.element.classList.add(HIGHLIGHT_CLASS);
     this.currentClip = clip;
     this.hasPausedAtClipEnd = false;
-    this.pageBreakSeconds = clip ? estimatePageBreakSeconds(clip) : Infinity;
+    this.pageBreak = clip && findPageBreak(clip.element);
   }
 }
 
-/** Assumes an even reading pace. Returns Infinity for a phrase that ends within the viewport. */
-function estimatePageBreakSeconds({ element, beginSeconds, endSeconds }: PhraseClip): number {
-  const fraction = findPageBreakFraction(element);
-  if (fraction === undefined) return Infinity;
+/** Assumes an even reading pace. */
+function estimatePageBreakSeconds(
+  { beginSeconds, endSeconds }: PhraseClip,
+  { fraction }: PageBreak,
+): number {
   return Math.min(
     beginSeconds + fraction * (endSeconds - beginSeconds),
     endSeconds - MIN_PAGE_BREAK_LEAD_SECONDS,

@@ -1,7 +1,15 @@
+import { getCenter, getLineBoxes, insertLineEndMarker, isCenterInside } from './lineBoxes';
 import { getReadingSystem } from './readingSystem';
 
 /** The share of each edge of a scrolling viewport that a reading app's toolbars may cover. */
 const SCROLL_MARGIN_FRACTION = 0.12;
+
+export interface PageBreak {
+  /** The phrase's first line after the viewport. */
+  lineIndex: number;
+  /** The share of the phrase that precedes that line. */
+  fraction: number;
+}
 
 function isVertical(): boolean {
   return getComputedStyle(document.body).writingMode.startsWith('vertical');
@@ -29,13 +37,12 @@ function isPaginated(): boolean {
   );
 }
 
-function getCenter(box: DOMRect): { x: number; y: number } {
-  return { x: box.left + box.width / 2, y: box.top + box.height / 2 };
-}
-
+/** A page never cuts a line, although the line's padding can extend beyond the page. */
 function isInViewport(lineBox: DOMRect): boolean {
-  const { x, y } = getCenter(lineBox);
-  return x >= 0 && x <= innerWidth && y >= 0 && y <= innerHeight;
+  if (isPaginated()) return isCenterInside(lineBox, new DOMRect(0, 0, innerWidth, innerHeight));
+  return isVertical()
+    ? lineBox.left >= 0 && lineBox.right <= innerWidth
+    : lineBox.top >= 0 && lineBox.bottom <= innerHeight;
 }
 
 function turnToPageOf(element: Element): void {
@@ -52,8 +59,8 @@ function turnToPageOf(element: Element): void {
   if (hasCssColumns() || Number.isInteger(getPageCount())) scrollTo(pageLeft, pageTop);
 }
 
-/** Centres the phrase, or shows its `preferredEdge` when it is larger than the viewport. */
-function scrollToPhrase(element: Element, preferredEdge: 'start' | 'end'): void {
+/** Centres the phrase, or shows its start when it is larger than the viewport. */
+function scrollToPhrase(element: Element): void {
   const box = element.getBoundingClientRect();
   const [start, end, viewportSize] = isVertical()
     ? [box.left, box.right, innerWidth]
@@ -61,7 +68,7 @@ function scrollToPhrase(element: Element, preferredEdge: 'start' | 'end'): void 
   const margin = viewportSize * SCROLL_MARGIN_FRACTION;
   if (start >= margin && end <= viewportSize - margin) return;
   if (end - start > viewportSize) {
-    element.scrollIntoView({ block: preferredEdge });
+    element.scrollIntoView({ block: 'start' });
     return;
   }
 
@@ -73,28 +80,23 @@ function scrollToPhrase(element: Element, preferredEdge: 'start' | 'end'): void 
 
 export function revealPhrase(element: Element): void {
   if (isPaginated()) turnToPageOf(element);
-  else scrollToPhrase(element, 'start');
+  else scrollToPhrase(element);
 }
 
-export function revealPhraseEnd(element: Element): void {
-  if (isPaginated()) turnToPageOf(getEndMarker(element));
-  else scrollToPhrase(element, 'end');
+export function revealLine(element: Element, lineIndex: number): void {
+  const lineBox = getLineBoxes(element)[lineIndex];
+  if (!lineBox || isInViewport(lineBox)) return;
+  const marker = insertLineEndMarker(element, lineIndex);
+  if (isPaginated()) turnToPageOf(marker);
+  else marker.scrollIntoView({ block: 'center' });
 }
 
-/** Returns an empty fragment target at the end of a phrase, which is added on first use. */
-function getEndMarker(element: Element): Element {
-  const id = `${element.id}-end`;
-  const marker = document.getElementById(id) ?? element.appendChild(document.createElement('span'));
-  marker.id = id;
-  return marker;
-}
-
-/** For a phrase that starts in the viewport and ends beyond it, returns the share that is inside. */
-export function findPageBreakFraction(element: Element): number | undefined {
-  const lineBoxes = Array.from(element.getClientRects());
-  const breakIndex = lineBoxes.findIndex((lineBox) => !isInViewport(lineBox));
-  if (breakIndex <= 0) return undefined;
-  return sumAreas(lineBoxes.slice(0, breakIndex)) / sumAreas(lineBoxes);
+/** Returns where a phrase continues beyond the viewport, if it does. */
+export function findPageBreak(element: Element): PageBreak | undefined {
+  const lineBoxes = getLineBoxes(element);
+  const lineIndex = lineBoxes.map(isInViewport).lastIndexOf(true) + 1;
+  if (lineIndex === 0 || lineIndex === lineBoxes.length) return undefined;
+  return { lineIndex, fraction: sumAreas(lineBoxes.slice(0, lineIndex)) / sumAreas(lineBoxes) };
 }
 
 function sumAreas(boxes: readonly DOMRect[]): number {

@@ -27,12 +27,17 @@ const VERTICAL_BOOK: TestBook = {
   bodyRaw: 'あかいたこがぐんぐんあがりました。\n'.repeat(6),
   direction: 'vertical',
 };
+const LONG_PHRASE_BOOK: TestBook = {
+  title: 'Kite',
+  bodyRaw: 'The red kite rode the wind over the hill. '.repeat(10),
+};
 
 const LAYOUTS: Record<string, [TestBook, ReaderStyle]> = {
   'a scrolling vertical page': [VERTICAL_BOOK, SCROLLING],
   "Readium's columns": [HORIZONTAL_BOOK, PAGINATED],
   "Readium's vertical columns": [VERTICAL_BOOK, PAGINATED],
   'its own pagination': [HORIZONTAL_BOOK, WEBKIT_PAGINATED],
+  'its own pagination, with a phrase of three pages': [LONG_PHRASE_BOOK, WEBKIT_PAGINATED],
 };
 
 /** WebKitGTK has no AAC decoder without optional GStreamer plugins. */
@@ -62,7 +67,6 @@ for (const [layoutName, [book, readerStyle]] of Object.entries(LAYOUTS)) {
 
     const visibleIds = await playWholeBook(engines.WebKit);
 
-    const expectedIds = getExpectedPhraseIds(book);
-    expect(visibleIds).toEqual({ withVisibleStart: expectedIds, withVisibleEnd: expectedIds });
+    expect(visibleIds).toEqual(getExpectedPhraseIds(book));
   });
 }

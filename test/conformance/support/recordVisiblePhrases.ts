@@ -1,22 +1,20 @@
-/** Runs in the page. Collects the phrases whose first, and last, line was in view while highlighted. */
+/** Runs in the page. Collects the ids of the phrases whose every line was in view while highlighted. */
 export function recordVisiblePhrases(highlightClass: string) {
-  const ids = { withVisibleStart: [] as string[], withVisibleEnd: [] as string[] };
-  function addIfVisible(list: string[], id: string, box: DOMRect | undefined) {
-    const isVisible =
-      box &&
-      box.left >= -1 &&
-      box.top >= -1 &&
-      box.right <= innerWidth + 1 &&
-      box.bottom <= innerHeight + 1;
-    if (isVisible && !list.includes(id)) list.push(id);
+  const phraseIds: string[] = [];
+  const visibleLineKeys = new Set<string>();
+  function isVisible({ left, top, right, bottom }: DOMRect) {
+    return left >= -1 && top >= -1 && right <= innerWidth + 1 && bottom <= innerHeight + 1;
+  }
+  function recordLines(id: string, lineBoxes: DOMRect[]) {
+    lineBoxes.forEach((box, index) => isVisible(box) && visibleLineKeys.add(`${id} ${index}`));
+    const isComplete = lineBoxes.every((_, index) => visibleLineKeys.has(`${id} ${index}`));
+    if (isComplete && !phraseIds.includes(id)) phraseIds.push(id);
   }
   requestAnimationFrame(function handleFrame() {
     for (const phrase of document.getElementsByClassName(highlightClass)) {
-      const lineBoxes = Array.from(phrase.getClientRects());
-      addIfVisible(ids.withVisibleStart, phrase.id, lineBoxes.at(0));
-      addIfVisible(ids.withVisibleEnd, phrase.id, lineBoxes.at(-1));
+      recordLines(phrase.id, Array.from(phrase.getClientRects()));
     }
     requestAnimationFrame(handleFrame);
   });
-  return ids;
+  return phraseIds;
 }
