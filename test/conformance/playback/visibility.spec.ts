@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { HIGHLIGHT_CLASS } from '@/page/markupNames';
 
 import { getExpectedPhraseIds, PICTURE, type TestBook } from '../../support/epub/testBooks';
-import { PAGINATED, READIUM_SCROLLING, SCROLLING } from '../support/readerStyles';
+import { PAGINATED, READIUM_SCROLLING } from '../support/readerStyles';
 import { recordVisiblePhrases } from '../support/recordVisiblePhrases';
 import { createScriptFault, openTextPage, waitUntilPaused } from './playerPage';
 

@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 import { renderRecordingPage } from '@/features/recording/page/renderRecordingPage';
 import { createI18n } from '@/i18n/createI18n';
 import { RECORDING_SCRIPT } from '@/page/generated/recordingScript';
-import { HIGHLIGHT_CLASS, PHRASE_CLASS } from '@/page/markupNames';
+import { PHRASE_CLASS } from '@/page/markupNames';
 import { COMMAND_FUNCTION_NAME, type PageCommand } from '@/page/recording/protocol';
 
 import {
