@@ -55,6 +55,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // The scan misses a worker's imports, and finding them at the first capture reloads the page.
+    include: ['mediabunny', '@mediabunny/aac-encoder'],
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES },
   },
   server: { host: '127.0.0.1' },

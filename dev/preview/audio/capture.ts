@@ -2,7 +2,7 @@ import type { CaptureListener } from '@/services/audio';
 
 import { SAMPLE_RATE, type EncoderCommand, type EncoderMessage } from './encoderProtocol';
 import EncoderWorker from './encoderWorker?worker';
-import { openMicrophone } from './microphone';
+import { openMicrophone, type Microphone } from './microphone';
 
 export interface Capture {
   /** Discards all further input and reports the loss, as a phone does during a call. */
@@ -22,22 +22,26 @@ function waitForMessage(encoder: Worker, expectedType: EncoderMessage['type']): 
   });
 }
 
+/** Like a phone's recorder, a capture has no error callback. Its close() awaits `task` and throws. */
+function deferRejection(task: Promise<void>): Promise<void> {
+  task.catch(() => undefined);
+  return task;
+}
+
 /** Connects the microphone to an encoder worker, and that to `listener` and `appendBytes`. */
 export async function openCapture(
   listener: CaptureListener,
   appendBytes: (bytes: Uint8Array) => Promise<void>,
 ): Promise<Capture> {
   const encoder = new EncoderWorker();
-  const encoderEnd = waitForMessage(encoder, 'ended');
+  let microphone: Microphone | undefined;
   let lastAppend = Promise.resolve();
   let hasInput = true;
 
   encoder.onmessage = ({ data }: MessageEvent<EncoderMessage>) => {
     if (data.type === 'progress' && hasInput) listener.onProgress(data.progress);
     if (data.type === 'bytes') {
-      lastAppend = lastAppend.then(() => appendBytes(data.bytes));
-      // Like a phone's recorder, it has no error callback; close() rethrows the error.
-      lastAppend.catch(() => undefined);
+      lastAppend = deferRejection(lastAppend.then(() => appendBytes(data.bytes)));
     }
   };
 
@@ -52,25 +56,28 @@ export async function openCapture(
     listener.onInputLost();
   }
 
-  await waitForMessage(encoder, 'ready');
-  const microphone = await openMicrophone(SAMPLE_RATE, loseInput).catch((error: unknown) => {
+  async function releaseResources(): Promise<void> {
     encoder.terminate();
-    throw error;
-  });
-  const { blockPort } = microphone;
-  encoder.postMessage({ type: 'start', blockPort } satisfies EncoderCommand, [blockPort]);
-  await waitForMessage(encoder, 'progress');
+    await microphone?.close();
+  }
 
+  try {
+    await waitForMessage(encoder, 'ready');
+    microphone = await openMicrophone(SAMPLE_RATE, loseInput);
+    const { blockPort } = microphone;
+    encoder.postMessage({ type: 'start', blockPort } satisfies EncoderCommand, [blockPort]);
+    await waitForMessage(encoder, 'progress');
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+
+  const encoderEnd = deferRejection(waitForMessage(encoder, 'ended'));
   return {
     loseInput,
     async close() {
       endInput();
-      try {
-        await encoderEnd;
-      } finally {
-        encoder.terminate();
-        await microphone.close();
-      }
+      await encoderEnd.finally(releaseResources);
       await lastAppend;
     },
   };

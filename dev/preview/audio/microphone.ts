@@ -6,7 +6,7 @@ const UNPROCESSED_AUDIO: MediaTrackConstraints = {
   noiseSuppression: false,
 };
 
-interface Microphone {
+export interface Microphone {
   /** The port of the BlockProcessor, which posts a BlockMessage about every 50 ms. */
   blockPort: MessagePort;
   close(): Promise<void>;
