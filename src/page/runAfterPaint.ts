@@ -1,4 +1,7 @@
-/** Calls `callback` once the next frame is drawn, so that its work cannot delay that frame. */
+/**
+ * Calls `callback` after a browser's next frame. React Native calls it two tasks later, which is
+ * after the current task's commands have been sent to the web view.
+ */
 export function runAfterPaint(callback: () => void): void {
   requestAnimationFrame(() => setTimeout(callback, 0));
 }

@@ -4,8 +4,8 @@ import { runAfterPaint } from '@/page/runAfterPaint';
 import type { RecordingStore } from '@/state/recording/recordingStoreTypes';
 
 /**
- * Mirrors `store` for React. A state with a highlight is mirrored one frame later, so the page
- * moves the highlight before the counters and the phrase list render.
+ * Mirrors `store` for React. A state with a highlight is mirrored with a delay, so the page gets
+ * its command before the counters and the phrase list render.
  */
 export function createRenderStore(store: RecordingStore): RecordingStore {
   const renderStore = createStore(store.getState);

@@ -14,6 +14,12 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
     if (currentElement) revealPhrases(currentElement, nextElement ?? currentElement, isAnimated);
   }
 
+  /** The story's first layout can request a font that the title did not need. */
+  function revealInitialPhrase(): void {
+    revealCurrent(false);
+    void document.fonts.ready.then(() => revealCurrent(false));
+  }
+
   window.addEventListener('resize', () => revealCurrent(false));
   // Fonts and pictures change the layout until the load event.
   window.addEventListener('load', () => revealCurrent(false));
@@ -26,7 +32,7 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
         nextElement = phraseElements[command.index + 1];
         unmarkCurrent(previousElement);
         markCurrent(currentElement, command.isHighlighted);
-        if (previousElement === undefined) revealCurrent(false);
+        if (previousElement === undefined) revealInitialPhrase();
         else runAfterPaint(() => revealCurrent(true));
         break;
       }

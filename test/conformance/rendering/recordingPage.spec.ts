@@ -20,6 +20,10 @@ import type { BrowserEngine } from './BrowserEngine';
 import { ENGINE_NAMES, test } from './engineTest';
 
 const BOOKS = { English: ENGLISH_BOOK, ruby: RUBY_BOOK, vertical: VERTICAL_BOOK };
+const TWO_FONT_BOOK = {
+  title: 'たこあげ',
+  bodyRaw: 'The red kite rode the wind, up and over the hill! '.repeat(5),
+};
 const STANZA_COUNT = 60;
 const DISTANT_PHRASE_INDEX = 150;
 const FONT_URLS = {
@@ -30,7 +34,7 @@ const SCRIPT_WITH_BRIDGE = `window.ReactNativeWebView = { postMessage() {} }; ${
 const PHRASE_ELEMENTS = `Array.from(document.querySelectorAll('.${PHRASE_CLASS}'))`;
 
 /** With an empty `script`, the page is the book's markup as it is. */
-async function loadLongPage(engine: BrowserEngine, book: TestBook, script: string) {
+async function loadHiddenPage(engine: BrowserEngine, book: TestBook, script: string) {
   const document = createTestDocument({
     ...book,
     bodyRaw: new Array(STANZA_COUNT).fill(book.bodyRaw).join('\n\n'),
@@ -46,14 +50,22 @@ async function loadLongPage(engine: BrowserEngine, book: TestBook, script: strin
     html.replace(RECORDING_SCRIPT, () => script),
   );
   await engine.loadPage(pathToFileURL(pagePath).href);
-  await engine.evaluateExpression(`(document.documentElement.dataset.scheme = 'light')`);
-  await engine.evaluateExpression(
+}
+
+function loadFonts(engine: BrowserEngine) {
+  return engine.evaluateExpression(
     'Promise.all(Array.from(document.fonts, (font) => font.load())).then(() => null)',
   );
 }
 
-function runCommand(engine: BrowserEngine, command: PageCommand) {
-  return engine.evaluateExpression(`${COMMAND_FUNCTION_NAME}(${JSON.stringify(command)})`);
+async function loadLongPage(engine: BrowserEngine, book: TestBook, script: string) {
+  await loadHiddenPage(engine, book, script);
+  await engine.evaluateExpression(`(document.documentElement.dataset.scheme = 'light')`);
+  await loadFonts(engine);
+}
+
+function runCommands(engine: BrowserEngine, ...commands: PageCommand[]) {
+  return engine.evaluateExpression(`${JSON.stringify(commands)}.forEach(${COMMAND_FUNCTION_NAME})`);
 }
 
 function measurePhrasePositions(engine: BrowserEngine) {
@@ -68,6 +80,22 @@ function isPhraseInView(engine: BrowserEngine, index: number) {
 }
 
 for (const engineName of ENGINE_NAMES) {
+  test(`${engineName} keeps the current phrase in view when a font loads late`, async ({
+    engines,
+  }) => {
+    const engine = engines[engineName];
+    await loadHiddenPage(engine, TWO_FONT_BOOK, SCRIPT_WITH_BRIDGE);
+
+    await runCommands(
+      engine,
+      { type: 'setAppearance', textSize: 40, scheme: 'light' },
+      { type: 'setCurrent', index: DISTANT_PHRASE_INDEX, isHighlighted: false },
+    );
+    await loadFonts(engine);
+
+    await expect.poll(() => isPhraseInView(engine, DISTANT_PHRASE_INDEX)).toBe(true);
+  });
+
   for (const [bookName, book] of Object.entries(BOOKS)) {
     test.describe(`the Recording page in ${engineName}, ${bookName}`, () => {
       test('has each phrase where the book has it', async ({ engines }) => {
@@ -83,9 +111,9 @@ for (const engineName of ENGINE_NAMES) {
       test('scrolls a distant phrase and its successor into view', async ({ engines }) => {
         const engine = engines[engineName];
         await loadLongPage(engine, book, SCRIPT_WITH_BRIDGE);
-        await runCommand(engine, { type: 'setCurrent', index: 0, isHighlighted: false });
+        await runCommands(engine, { type: 'setCurrent', index: 0, isHighlighted: false });
 
-        await runCommand(engine, {
+        await runCommands(engine, {
           type: 'setCurrent',
           index: DISTANT_PHRASE_INDEX,
           isHighlighted: true,

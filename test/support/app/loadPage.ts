@@ -1,9 +1,10 @@
 import { JSDOM, VirtualConsole, type DOMWindow } from 'jsdom';
 
-/** jsdom has no layout, so there is nothing to scroll and no media query matches. */
+/** jsdom has no layout, so there is nothing to scroll, no font loads and no media query matches. */
 function addLayoutApis(window: DOMWindow) {
   Object.assign(window, { matchMedia: () => ({ matches: false }), scrollBy() {}, scrollTo() {} });
   Object.assign(window.Element.prototype, { scrollIntoView() {} });
+  Object.assign(window.document, { fonts: { ready: Promise.resolve() } });
 }
 
 /** Media elements change state and dispatch events, but their time does not advance. */

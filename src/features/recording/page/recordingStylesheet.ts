@@ -21,14 +21,15 @@ function declareColors(colors: Colors): string {
 /**
  * Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. The page is
  * hidden until the first setAppearance command, so that it never flashes in the wrong scheme. Until
- * then only the start of the story is laid out, which loads the font. Paint containment also clips,
- * so a group has it only where the engine can add a margin to the clip.
+ * then only the title is laid out, which loads its font. Paint containment also clips,
+ * so a group takes effect only where the engine can add a margin to the clip.
  */
 export const RECORDING_STYLESHEET = `
 html:not([data-scheme]) { visibility: hidden; }
 html:not([data-scheme]) #${STORY_ID} :not(:first-child) { display: none; }
+.${GROUP_CLASS} { display: contents; }
 @supports (overflow-clip-margin: 1em) {
-  .${GROUP_CLASS} { contain: paint; overflow-clip-margin: 1em; }
+  .${GROUP_CLASS} { display: block; contain: paint; overflow-clip-margin: 1em; }
 }
 html[data-scheme=light] { ${declareColors(light)} }
 html[data-scheme=dark] { ${declareColors(dark)} }
@@ -67,6 +68,8 @@ body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none
 }
 .${MISSING_PICTURE_CLASS} { border: 1.5px dashed; color: var(--unrecorded); }
 .${VIDEO_TILE_CLASS} {
+  width: max(350px, 85vmin);
+  height: max(180px, 40vmin);
   border: 0;
   background: linear-gradient(${dark.selectedRow}, ${dark.card});
   color: ${dark.text};
