@@ -11,6 +11,7 @@ import { createStylesHook } from '@/theme/useTheme';
 
 import { KeyboardHint } from './KeyboardHint';
 import { RecordingPage } from './page/RecordingPage';
+import { usePageFailure } from './page/usePageFailure';
 import { PhraseList } from './PhraseList';
 import { RecordingBanner } from './RecordingBanner';
 import { Transport } from './transport/Transport';
@@ -34,7 +35,7 @@ export function RecordingWorkspace({ document, status }: RecordingWorkspaceProps
   // A phone rarely has a keyboard, so there the hint takes up room only after a key press.
   const [hasKeyboard, setHasKeyboard] = useState(false);
   const shouldShowKeyboardHint = hasKeyboard || isRegular;
-  const [hasPageFailed, setHasPageFailed] = useState(false);
+  const [hasPageFailed, setHasPageFailed] = usePageFailure();
 
   return (
     <View style={[styles.workspace, isSideBySide && styles.sideBySide]}>

@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getPagesDirectory } from '@/storage/fileLayout';
+
 import {
   expectHighlight,
   FOUR_PHRASE_BOOK,
@@ -66,6 +68,15 @@ test('a restarted page shows the state of the running capture', async () => {
 
   await expectHighlight('It rains.');
   expect(getUnrecordedPhrases()).toEqual(['It rains.', 'It stops.']);
+});
+
+test('a page that fails to restart stops the capture and keeps the finished phrases', async () => {
+  const app = await recordUntilThirdPhrase();
+  await app.fileSystem.removePath(getPagesDirectory(app.fileSystem));
+
+  await act(async () => app.webView.endProcess());
+
+  expect(await screen.findByText('1 phrase left to record')).toBeOnTheScreen();
 });
 
 test('a missing clip turns its phrase to unrecorded, with a message', async () => {

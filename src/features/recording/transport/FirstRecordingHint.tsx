@@ -11,7 +11,7 @@ import { createStylesHook } from '@/theme/useTheme';
 
 function selectHintName(view: RecordingView): 'start' | 'next' | 'finish' | null {
   if (view.clipsByPhraseId.size > 0) return null;
-  if (view.phase !== 'recording') return 'start';
+  if (!view.isCaptureActive) return 'start';
   return view.isLastPhrase ? 'finish' : 'next';
 }
 
