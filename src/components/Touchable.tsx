@@ -27,7 +27,7 @@ export function Touchable({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );

@@ -66,7 +66,7 @@ export function getTextStyle(
   variant: TextVariant,
   isJapanese: boolean,
   fontScale: number,
-): TextStyle {
+): TextStyle & { lineHeight: number } {
   const role: TextRole = TEXT_ROLES[variant];
   const scale = Math.min(fontScale, role.maxScale ?? MAX_FONT_SCALE);
   return {

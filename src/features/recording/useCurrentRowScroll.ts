@@ -12,18 +12,27 @@ const CURRENT_ROW_POSITION = 0.2;
 interface CurrentRowScroll {
   listRef: RefObject<FlashListRef<Phrase> | null>;
   revealCurrentRow(): void;
+  /** Keeps the list still while `phraseId` is current, so that a second tap reaches the same row. */
+  pinRow(phraseId: string): void;
 }
 
 /** Scrolls the list of `listRef` whenever the current phrase is about to leave its view. */
 export function useCurrentRowScroll(): CurrentRowScroll {
   const { renderStore } = useRecordingContext();
   const listRef = useRef<FlashListRef<Phrase>>(null);
+  const pinnedPhraseIdRef = useRef<string>(null);
   const isAnimated = !useReducedMotion();
 
   const revealCurrentRow = useCallback(() => {
-    const index = renderStore.getState().currentPhraseNumber - 1;
-    if (listRef.current) revealRow(listRef.current, index, isAnimated);
+    const { currentPhraseId, currentPhraseNumber } = renderStore.getState();
+    if (listRef.current === null || currentPhraseId === pinnedPhraseIdRef.current) return;
+    pinnedPhraseIdRef.current = null;
+    revealRow(listRef.current, currentPhraseNumber - 1, isAnimated);
   }, [isAnimated, renderStore]);
+
+  const pinRow = useCallback((phraseId: string) => {
+    pinnedPhraseIdRef.current = phraseId;
+  }, []);
 
   useEffect(
     () =>
@@ -33,7 +42,7 @@ export function useCurrentRowScroll(): CurrentRowScroll {
     [renderStore, revealCurrentRow],
   );
 
-  return { listRef, revealCurrentRow };
+  return { listRef, revealCurrentRow, pinRow };
 }
 
 function revealRow(list: FlashListRef<Phrase>, index: number, isAnimated: boolean): void {
@@ -46,7 +55,7 @@ function revealRow(list: FlashListRef<Phrase>, index: number, isAnimated: boolea
     const offset = layout.y - list.getWindowSize().height * CURRENT_ROW_POSITION;
     list.scrollToOffset({ offset: Math.max(0, offset), animated: isAnimated });
   } else {
-    // This renders the list five times to measure the rows on the way, so it is kept for jumps.
+    // This renders the list five times on the way, so it is kept for jumps.
     void list.scrollToIndex({ index, viewPosition: CURRENT_ROW_POSITION });
   }
 }

@@ -61,14 +61,13 @@ test('disables Edit text and Play during a capture', async () => {
   expect(await findButton('Play')).toBeDisabled();
 });
 
-test('the rows of the phrase list are buttons only outside a capture', async () => {
+test('disables the rows of the phrase list during a capture', async () => {
   const app = await openRecording();
   await app.resizeWindow({ width: 1180, height: 820 });
-  await findButton('2. Monday Not recorded');
 
   await startRecording();
 
-  expect(screen.queryByRole('button', { name: '2. Monday Not recorded' })).toBeNull();
+  expect(await findButton('2. Monday Not recorded')).toBeDisabled();
 });
 
 test('disables Record while the page cannot be shown', async () => {
