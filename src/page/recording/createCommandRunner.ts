@@ -9,6 +9,7 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
   const root = document.documentElement;
   let currentElement: Element | undefined;
   let nextElement: Element | undefined;
+  let tapTarget: Node | null = null;
 
   function revealCurrent(isAnimated: boolean): void {
     if (currentElement) revealPhrases(currentElement, nextElement ?? currentElement, isAnimated);
@@ -20,6 +21,16 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
     void document.fonts.ready.then(() => revealCurrent(false));
   }
 
+  /** Outside a capture a tapped phrase does not move, so that a second tap reaches it too. */
+  function revealUnlessTapped(): void {
+    if (currentElement?.contains(tapTarget) && !root.classList.contains(LOCKED_CLASS)) return;
+    tapTarget = null;
+    revealCurrent(true);
+  }
+
+  document.addEventListener('click', ({ target }) => {
+    tapTarget = target instanceof Node ? target : null;
+  });
   window.addEventListener('resize', () => revealCurrent(false));
   // Fonts and pictures change the layout until the load event.
   window.addEventListener('load', () => revealCurrent(false));
@@ -33,7 +44,7 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
         unmarkCurrent(previousElement);
         markCurrent(currentElement, command.isHighlighted);
         if (previousElement === undefined) revealInitialPhrase();
-        else runAfterPaint(() => revealCurrent(true));
+        else runAfterPaint(revealUnlessTapped);
         break;
       }
       case 'setClipStates':

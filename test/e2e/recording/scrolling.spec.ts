@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { createAppDriver } from '../../support/browser/appDriver';
+import { createBook } from '../../support/browser/createBook';
 import { openApp } from '../../support/browser/previewPage';
 import { test } from '../../support/browser/previewTest';
 import { DRAFT_TITLE, VERTICAL_TITLE } from '../../support/screenStates/sampleTitles';
 
+const SCROLL_DURATION_MS = 1000;
 const BOOKS = [
   { direction: 'horizontal', title: DRAFT_TITLE },
   { direction: 'vertical', title: VERTICAL_TITLE },
@@ -25,3 +27,33 @@ for (const { direction, title } of BOOKS) {
     await expect(nextPhrase).toBeInViewport({ ratio: 0.99 });
   });
 }
+
+async function tapPhraseAtBottomEdge(page) {
+  const app = await createBook(page, {
+    title: 'Rain',
+    heading: '',
+    body: 'It rains.\n'.repeat(40),
+  });
+  const phrase = app.bookPage.getByRole('button').nth(20);
+  await phrase.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const boxBeforeTap = await phrase.boundingBox();
+  await phrase.click();
+  await expect(phrase).toHaveAttribute('aria-current');
+  return { app, boxBeforeTap };
+}
+
+test('a tapped phrase stays under the finger', async ({ page }) => {
+  const { app, boxBeforeTap } = await tapPhraseAtBottomEdge(page);
+
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+
+  expect(await app.getCurrentPhrase().boundingBox()).toEqual(boxBeforeTap);
+});
+
+test('recording from a tapped phrase brings the next one into view', async ({ page }) => {
+  const { app } = await tapPhraseAtBottomEdge(page);
+
+  await app.startRecording();
+
+  await expect(app.bookPage.getByRole('button').nth(21)).toBeInViewport({ ratio: 0.99 });
+});
