@@ -27,10 +27,17 @@ export function Touchable({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
+      style={({ pressed }) => getTouchableStyle(style, { isDisabled, isPressed: pressed })}
       {...pressableProps}
     />
   );
+}
+
+export function getTouchableStyle(
+  style: StyleProp<ViewStyle>,
+  { isDisabled, isPressed }: { isDisabled: boolean; isPressed: boolean },
+): StyleProp<ViewStyle> {
+  return [isDisabled && styles.disabled, style, isPressed && !isDisabled && styles.pressed];
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-/**
- * Calls `callback` after a browser's next frame. React Native calls it two tasks later, which is
- * after the current task's commands have been sent to the web view.
- */
+/** Three frames at 60 Hz. React Native cannot observe a web view's paint. */
+export const PAINT_DELAY_MS = 50;
+
+/** Calls `callback` once the page has had time to paint, so that its work does not delay that. */
 export function runAfterPaint(callback: () => void): void {
-  requestAnimationFrame(() => setTimeout(callback, 0));
+  setTimeout(callback, PAINT_DELAY_MS);
 }

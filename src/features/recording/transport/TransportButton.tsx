@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { useRecordingContext } from '@/features/recording/RecordingContext';
 import { runAfterPaint } from '@/page/runAfterPaint';
 import { useWindowLayout } from '@/responsive/useWindowLayout';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { BAR_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
+
+import { TransportTouchable } from './TransportTouchable';
 
 const REGULAR_DIAMETERS = { record: 76, other: 52 };
 const SMALL_DIAMETERS = { record: 64, other: 44 };
@@ -49,10 +50,8 @@ export const TransportButton = memo(function TransportButton({
   }
 
   return (
-    <Touchable
-      aria-label={label}
-      // The microphone would record Android's click sound.
-      android_disableSound
+    <TransportTouchable
+      label={label}
       isDisabled={!isEnabled}
       onPress={handlePress}
       style={[styles.button, { width: diameter }]}
@@ -78,7 +77,7 @@ export const TransportButton = memo(function TransportButton({
           {label}
         </AppText>
       </View>
-    </Touchable>
+    </TransportTouchable>
   );
 });
 

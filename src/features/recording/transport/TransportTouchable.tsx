@@ -1,0 +1,46 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TouchableWithoutFeedback, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { getTouchableStyle } from '@/components/Touchable';
+import { PAINT_DELAY_MS } from '@/page/runAfterPaint';
+
+interface TransportTouchableProps {
+  label: string;
+  isDisabled: boolean;
+  onPress(): void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/**
+ * A Touchable for use during a capture. Pressable renders its release in the task of the press,
+ * and React Native sends the page's command only after that task, so this one has `delayPressOut`.
+ */
+export function TransportTouchable({
+  label,
+  isDisabled,
+  onPress,
+  style,
+  children,
+}: TransportTouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <TouchableWithoutFeedback
+      disabled={isDisabled}
+      delayPressOut={PAINT_DELAY_MS}
+      // The microphone would record Android's click sound.
+      touchSoundDisabled
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      onPress={onPress}
+    >
+      <View
+        role="button"
+        aria-label={label}
+        style={getTouchableStyle(style, { isDisabled, isPressed })}
+      >
+        {children}
+      </View>
+    </TouchableWithoutFeedback>
+  );
+}
