@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Clip } from '@/domain/book';
+import { getClipState } from '@/domain/recording/clipState';
 import type { ClipState } from '@/page/recording/protocol';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
@@ -18,11 +19,6 @@ const CLIP_STATE_ICONS = {
   silent: { glyph: VolumeX, color: 'warningText' },
   unrecorded: { glyph: CircleDashed, color: 'secondaryText' },
 } as const;
-
-export function getClipState(clip: Clip | undefined): ClipState {
-  if (clip === undefined) return 'unrecorded';
-  return clip.speechPresence === 'silent' ? 'silent' : 'recorded';
-}
 
 interface PhraseRowProps {
   /** 1-based position among the spoken phrases. */

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { getClipState, PhraseRow } from '@/components/PhraseRow';
+import { PhraseRow } from '@/components/PhraseRow';
 import { SectionCaption } from '@/components/SectionCaption';
 import { Touchable } from '@/components/Touchable';
 import type { BookDocument, Phrase } from '@/domain/book';
 import { getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
+import { getClipState } from '@/domain/recording/clipState';
 import { useFontScale } from '@/state/AppContext';
 import { SPACING } from '@/theme/metrics';
 import { getTextStyle } from '@/theme/typography';

@@ -6,12 +6,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import type { ModalProps } from '@/components/ModalLayer';
-import { getClipState, PhraseRow } from '@/components/PhraseRow';
+import { PhraseRow } from '@/components/PhraseRow';
 import { Sheet } from '@/components/Sheet';
 import { SheetHeader } from '@/components/SheetHeader';
 import { Touchable } from '@/components/Touchable';
 import type { BookDocument, Phrase } from '@/domain/book';
 import { getClipsByPhraseId, getSpokenPhrases } from '@/domain/phrases/spokenPhrases';
+import { getClipState } from '@/domain/recording/clipState';
 import { useEditor } from '@/features/editor/EditorContext';
 import { SPACING } from '@/theme/metrics';
 

@@ -1,5 +1,5 @@
-import { getClipState } from '@/components/PhraseRow';
 import type { Phrase } from '@/domain/book';
+import { getClipState } from '@/domain/recording/clipState';
 import type { RecordingView } from '@/domain/recording/recordingView';
 import type { PageCommand } from '@/page/recording/protocol';
 
@@ -29,9 +29,10 @@ export function getPageCommands(
     });
   }
   if (shouldResetFlags || hasChanged('capturedEndIndex')) {
+    const markedEndIndex = previousView && !shouldResetFlags ? previousView.capturedEndIndex : 0;
     commands.push({
       type: 'markRecorded',
-      startIndex: view.capturedStartIndex,
+      startIndex: Math.max(view.capturedStartIndex, markedEndIndex),
       endIndex: view.capturedEndIndex,
     });
   }
