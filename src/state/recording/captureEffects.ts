@@ -34,6 +34,7 @@ export function createCaptureEffects(context: EffectContext): CaptureEffects {
 
   return {
     async startCapture() {
+      resetLevels(levelStore);
       session = createCaptureSession(services, bookId, {
         onLevel: createLevelListener(levelStore),
         onFault: (cause) => dispatchEvent({ type: 'captureInterrupted', cause }),
@@ -45,7 +46,6 @@ export function createCaptureEffects(context: EffectContext): CaptureEffects {
     closeSegment: (label) => getSession().closeSegment(label),
 
     async finishCapture() {
-      resetLevels(levelStore);
       const capture = await getSession().stopCapture();
       dispatchEvent({ type: 'captureStopped' });
       const result = await saveCapture(capture, false, createSaveOptions(context));

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { useRecordingContext } from '@/features/recording/RecordingContext';
 import { runAfterPaint } from '@/page/runAfterPaint';
 import { useWindowLayout } from '@/responsive/useWindowLayout';
+import { delayNextLevel } from '@/state/recording/levelStore';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { BAR_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
@@ -37,7 +38,7 @@ export const TransportButton = memo(function TransportButton({
   onPress,
 }: TransportButtonProps): ReactElement {
   const backgroundColor = useColors()[fill];
-  const { pageRef } = useRecordingContext();
+  const { store, pageRef } = useRecordingContext();
   const { isNarrow, isRegular, isShort } = useWindowLayout();
   const diameters = isNarrow || isShort ? SMALL_DIAMETERS : REGULAR_DIAMETERS;
   const isRecord = fill === 'danger';
@@ -53,6 +54,7 @@ export const TransportButton = memo(function TransportButton({
     <TransportTouchable
       label={label}
       isDisabled={!isEnabled}
+      onPressIn={() => delayNextLevel(store.getState().levelStore)}
       onPress={handlePress}
       style={[styles.button, { width: diameter }]}
     >

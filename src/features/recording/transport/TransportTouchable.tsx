@@ -7,6 +7,7 @@ import { PAINT_DELAY_MS } from '@/page/runAfterPaint';
 interface TransportTouchableProps {
   label: string;
   isDisabled: boolean;
+  onPressIn(): void;
   onPress(): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -19,18 +20,26 @@ interface TransportTouchableProps {
 export function TransportTouchable({
   label,
   isDisabled,
+  onPressIn,
   onPress,
   style,
   children,
 }: TransportTouchableProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
+
+  function handlePressIn(): void {
+    setIsPressed(true);
+    onPressIn();
+  }
+
   return (
     <TouchableWithoutFeedback
       disabled={isDisabled}
+      delayPressIn={0}
       delayPressOut={PAINT_DELAY_MS}
       // The microphone would record Android's click sound.
       touchSoundDisabled
-      onPressIn={() => setIsPressed(true)}
+      onPressIn={handlePressIn}
       onPressOut={() => setIsPressed(false)}
       onPress={onPress}
     >
