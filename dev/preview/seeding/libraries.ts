@@ -71,8 +71,6 @@ export const BOOKS_BY_LIBRARY: Record<LibraryName, LibraryBook[]> = {
       damageFiles: removeSecondClipFile,
     },
     { ...renameBook(WHALE_STORY, 'Ready to Rebuild'), appendedLine: '* * *' },
-    createCountingBook(30),
-    createCountingBook(3000),
     { fields: { title: 'Damaged' }, damageFiles: createRevisionDamage('{"book":') },
     {
       fields: { title: 'Newer Format' },
