@@ -38,16 +38,23 @@ function isPaginated(): boolean {
 }
 
 /** A page never cuts a line, although the line's padding can extend beyond the page. */
-function isInViewport(lineBox: DOMRect): boolean {
-  if (isPaginated()) return isCenterInside(lineBox, new DOMRect(0, 0, innerWidth, innerHeight));
+function isOnCurrentPage(lineBox: DOMRect): boolean {
+  return isCenterInside(lineBox, new DOMRect(0, 0, innerWidth, innerHeight));
+}
+
+function isInScrollViewport(lineBox: DOMRect): boolean {
   return isVertical()
     ? lineBox.left >= 0 && lineBox.right <= innerWidth
     : lineBox.top >= 0 && lineBox.bottom <= innerHeight;
 }
 
+function getVisibilityPredicate(): (lineBox: DOMRect) => boolean {
+  return isPaginated() ? isOnCurrentPage : isInScrollViewport;
+}
+
 function turnToPageOf(element: Element): void {
   const firstLineBox = element.getClientRects()[0];
-  if (!firstLineBox || isInViewport(firstLineBox)) return;
+  if (!firstLineBox || isOnCurrentPage(firstLineBox)) return;
   const { x, y } = getCenter(firstLineBox);
   const pageLeft = Math.floor((x + scrollX) / innerWidth) * innerWidth;
   const pageTop = Math.floor((y + scrollY) / innerHeight) * innerHeight;
@@ -85,7 +92,8 @@ export function revealPhrase(element: Element): void {
 
 export function revealLine(element: Element, lineIndex: number): void {
   const lineBox = getLineBoxes(element)[lineIndex];
-  if (!lineBox || isInViewport(lineBox)) return;
+  const isVisible = getVisibilityPredicate();
+  if (!lineBox || isVisible(lineBox)) return;
   const marker = insertLineEndMarker(element, lineIndex);
   if (isPaginated()) turnToPageOf(marker);
   else marker.scrollIntoView({ block: 'center' });
@@ -94,7 +102,7 @@ export function revealLine(element: Element, lineIndex: number): void {
 /** Returns where a phrase continues beyond the viewport, if it does. */
 export function findPageBreak(element: Element): PageBreak | undefined {
   const lineBoxes = getLineBoxes(element);
-  const lineIndex = lineBoxes.map(isInViewport).lastIndexOf(true) + 1;
+  const lineIndex = lineBoxes.map(getVisibilityPredicate()).lastIndexOf(true) + 1;
   if (lineIndex === 0 || lineIndex === lineBoxes.length) return undefined;
   return { lineIndex, fraction: sumAreas(lineBoxes.slice(0, lineIndex)) / sumAreas(lineBoxes) };
 }
