@@ -2,9 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createBook } from '../../support/browser/createBook';
 import { test } from '../../support/browser/previewTest';
+import { waitForScrollEnd } from '../../support/browser/waitForScrollEnd';
 
-/** Longer than a jump or an animated scroll. */
-const SCROLL_SETTLE_MS = 1500;
 /** The phrases vary in length, and more so towards the end. */
 const BOOK = {
   title: 'Rows',
@@ -29,20 +28,20 @@ test('the list shows the current row after each distant jump', async ({ page }) 
       .getByRole('button')
       .nth(phraseNumber - 1)
       .click();
-    await page.waitForTimeout(SCROLL_SETTLE_MS);
+    await waitForScrollEnd(page);
 
     await expect(getRow(page, phraseNumber)).toBeInViewport({ ratio: 0.99 });
   }
 });
 
-test('a tapped row stays under the finger', async ({ page }) => {
+test('a tapped row keeps its position in the viewport', async ({ page }) => {
   await createBook(page, BOOK);
   const row = getRow(page, 12);
   await row.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   const expectedBox = await row.boundingBox();
 
   await row.click();
-  await page.waitForTimeout(SCROLL_SETTLE_MS);
+  await waitForScrollEnd(page);
 
   expect(await row.boundingBox()).toEqual(expectedBox);
 });

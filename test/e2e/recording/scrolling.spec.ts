@@ -4,9 +4,9 @@ import { createAppDriver } from '../../support/browser/appDriver';
 import { createBook } from '../../support/browser/createBook';
 import { openApp } from '../../support/browser/previewPage';
 import { test } from '../../support/browser/previewTest';
+import { waitForScrollEnd } from '../../support/browser/waitForScrollEnd';
 import { DRAFT_TITLE, VERTICAL_TITLE } from '../../support/screenStates/sampleTitles';
 
-const SCROLL_DURATION_MS = 1000;
 const BOOKS = [
   { direction: 'horizontal', title: DRAFT_TITLE },
   { direction: 'vertical', title: VERTICAL_TITLE },
@@ -42,10 +42,10 @@ async function tapPhraseAtBottomEdge(page) {
   return { app, boxBeforeTap };
 }
 
-test('a tapped phrase stays under the finger', async ({ page }) => {
+test('a tapped phrase keeps its position in the viewport', async ({ page }) => {
   const { app, boxBeforeTap } = await tapPhraseAtBottomEdge(page);
 
-  await page.waitForTimeout(SCROLL_DURATION_MS);
+  await waitForScrollEnd(page);
 
   expect(await app.getCurrentPhrase().boundingBox()).toEqual(boxBeforeTap);
 });
