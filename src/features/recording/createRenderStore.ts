@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { runAfterPaint } from '@/page/runAfterPaint';
+import { runAfterPaintDelay } from '@/page/runAfterPaintDelay';
 import type { RecordingStore } from '@/state/recording/recordingStoreTypes';
 
 /**
@@ -11,7 +11,7 @@ export function createRenderStore(store: RecordingStore): RecordingStore {
   const renderStore = createStore(store.getState);
   const copyState = (): void => renderStore.setState(store.getState());
   store.subscribe(({ isHighlighted }) => {
-    if (isHighlighted) runAfterPaint(copyState);
+    if (isHighlighted) runAfterPaintDelay(copyState);
     else copyState();
   });
   return renderStore;

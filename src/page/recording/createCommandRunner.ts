@@ -1,4 +1,4 @@
-import { runAfterPaint } from '@/page/runAfterPaint';
+import { runAfterPaintDelay } from '@/page/runAfterPaintDelay';
 
 import { markCurrent, setClipState, unmarkCurrent } from './phraseElements';
 import { LOCKED_CLASS, type PageCommand } from './protocol';
@@ -44,7 +44,7 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
         unmarkCurrent(previousElement);
         markCurrent(currentElement, command.isHighlighted);
         if (previousElement === undefined) revealInitialPhrase();
-        else runAfterPaint(revealUnlessTapped);
+        else runAfterPaintDelay(revealUnlessTapped);
         break;
       }
       case 'setClipStates':

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { useRecordingContext } from '@/features/recording/RecordingContext';
-import { runAfterPaint } from '@/page/runAfterPaint';
+import { runAfterPaintDelay } from '@/page/runAfterPaintDelay';
 import { useWindowLayout } from '@/responsive/useWindowLayout';
 import { delayNextLevel } from '@/state/recording/levelStore';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -47,7 +47,7 @@ export const TransportButton = memo(function TransportButton({
 
   function handlePress(): void {
     onPress();
-    runAfterPaint(() => pageRef.current?.requestFocus());
+    runAfterPaintDelay(() => pageRef.current?.requestFocus());
   }
 
   return (

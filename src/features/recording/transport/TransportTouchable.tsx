@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { TouchableWithoutFeedback, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getTouchableStyle } from '@/components/Touchable';
-import { PAINT_DELAY_MS } from '@/page/runAfterPaint';
+import { PAINT_DELAY_MS } from '@/page/runAfterPaintDelay';
 
 interface TransportTouchableProps {
   label: string;

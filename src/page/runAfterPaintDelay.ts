@@ -2,6 +2,6 @@
 export const PAINT_DELAY_MS = 50;
 
 /** Calls `callback` once the page has had time to paint, so that its work does not delay that. */
-export function runAfterPaint(callback: () => void): void {
+export function runAfterPaintDelay(callback: () => void): void {
   setTimeout(callback, PAINT_DELAY_MS);
 }
