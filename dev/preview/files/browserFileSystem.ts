@@ -13,24 +13,25 @@ import * as paths from './pathOperations';
 export function createBrowserFileSystem(containerName: string): FileSystem {
   const worker = wrap<FileOperations>(new FileWorker());
 
+  // React's development build throws on a Comlink proxy in a prop, so each method is a plain function.
   return {
     documentDirectory: `/${containerName}/documents`,
     cacheDirectory: `/${containerName}/cache`,
-    createDirectory: worker.createDirectory,
-    listDirectory: worker.listDirectory,
-    hasPath: worker.hasPath,
-    getByteLength: worker.getByteLength,
-    getFreeByteCount: worker.getFreeByteCount,
-    readBytes: worker.readBytes,
-    readRange: worker.readRange,
-    readText: worker.readText,
-    writeBytes: worker.writeBytes,
-    writeRange: worker.writeRange,
-    writeText: worker.writeText,
-    appendBytes: worker.appendBytes,
-    moveFile: worker.moveFile,
-    copyFile: worker.copyFile,
-    removePath: worker.removePath,
+    createDirectory: (...rest) => worker.createDirectory(...rest),
+    listDirectory: (...rest) => worker.listDirectory(...rest),
+    hasPath: (...rest) => worker.hasPath(...rest),
+    getByteLength: (...rest) => worker.getByteLength(...rest),
+    getFreeByteCount: () => worker.getFreeByteCount(),
+    readBytes: (...rest) => worker.readBytes(...rest),
+    readRange: (...rest) => worker.readRange(...rest),
+    readText: (...rest) => worker.readText(...rest),
+    writeBytes: (...rest) => worker.writeBytes(...rest),
+    writeRange: (...rest) => worker.writeRange(...rest),
+    writeText: (...rest) => worker.writeText(...rest),
+    appendBytes: (...rest) => worker.appendBytes(...rest),
+    moveFile: (...rest) => worker.moveFile(...rest),
+    copyFile: (...rest) => worker.copyFile(...rest),
+    removePath: (...rest) => worker.removePath(...rest),
     getFileUrl,
   };
 }
