@@ -12,7 +12,7 @@ const CURRENT_ROW_POSITION = 0.2;
 interface CurrentRowScroll {
   listRef: RefObject<FlashListRef<Phrase> | null>;
   revealCurrentRow(): void;
-  /** Keeps the list still while `phraseId` is current, so that a second tap reaches the same row. */
+  /** Keeps the list still while `phraseId` is current and visible, so that a second tap reaches its row. */
   pinRow(phraseId: string): void;
 }
 
@@ -25,9 +25,12 @@ export function useCurrentRowScroll(): CurrentRowScroll {
 
   const revealCurrentRow = useCallback(() => {
     const { currentPhraseId, currentPhraseNumber } = renderStore.getState();
-    if (listRef.current === null || currentPhraseId === pinnedPhraseIdRef.current) return;
+    const list = listRef.current;
+    if (list === null) return;
+    const index = currentPhraseNumber - 1;
+    if (currentPhraseId === pinnedPhraseIdRef.current && isRowVisible(list, index)) return;
     pinnedPhraseIdRef.current = null;
-    revealRow(listRef.current, currentPhraseNumber - 1, isAnimated);
+    revealRow(list, index, isAnimated);
   }, [isAnimated, renderStore]);
 
   const pinRow = useCallback((phraseId: string) => {
@@ -36,13 +39,20 @@ export function useCurrentRowScroll(): CurrentRowScroll {
 
   useEffect(
     () =>
-      renderStore.subscribe(({ currentPhraseNumber }, previousState) => {
-        if (currentPhraseNumber !== previousState.currentPhraseNumber) revealCurrentRow();
+      renderStore.subscribe(({ currentPhraseNumber, isHighlighted }, previousState) => {
+        const hasMoved = currentPhraseNumber !== previousState.currentPhraseNumber;
+        const hasStarted = isHighlighted && !previousState.isHighlighted;
+        if (hasMoved || hasStarted) revealCurrentRow();
       }),
     [renderStore, revealCurrentRow],
   );
 
   return { listRef, revealCurrentRow, pinRow };
+}
+
+function isRowVisible(list: FlashListRef<Phrase>, index: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return index >= startIndex && index <= endIndex;
 }
 
 function revealRow(list: FlashListRef<Phrase>, index: number, isAnimated: boolean): void {
@@ -51,7 +61,7 @@ function revealRow(list: FlashListRef<Phrase>, index: number, isAnimated: boolea
   if (index > startIndex && index < endIndex - 1) return;
 
   const layout = list.getLayout(index);
-  if (layout && index >= startIndex && index <= endIndex) {
+  if (layout && isRowVisible(list, index)) {
     const offset = layout.y - list.getWindowSize().height * CURRENT_ROW_POSITION;
     list.scrollToOffset({ offset: Math.max(0, offset), animated: isAnimated });
   } else {

@@ -2,7 +2,7 @@ import { runAfterPaintDelay } from '@/page/runAfterPaintDelay';
 
 import { markCurrent, setClipState, unmarkCurrent } from './phraseElements';
 import { LOCKED_CLASS, type PageCommand } from './protocol';
-import { revealPhrases } from './revealPhrases';
+import { isPartlyVisible, revealPhrases } from './revealPhrases';
 
 /** Returns the function that applies the screen's commands to the page. */
 export function createCommandRunner(phraseElements: Element[]): (command: PageCommand) => void {
@@ -21,9 +21,14 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
     void document.fonts.ready.then(() => revealCurrent(false));
   }
 
-  /** Outside a capture a tapped phrase does not move, so that a second tap reaches it too. */
-  function revealUnlessTapped(): void {
-    if (currentElement?.contains(tapTarget) && !root.classList.contains(LOCKED_CLASS)) return;
+  /** Outside a capture a visible tapped phrase does not move, so that a second tap reaches it too. */
+  function isCurrentPinned(): boolean {
+    if (currentElement === undefined || root.classList.contains(LOCKED_CLASS)) return false;
+    return currentElement.contains(tapTarget) && isPartlyVisible(currentElement);
+  }
+
+  function revealUnlessPinned(): void {
+    if (isCurrentPinned()) return;
     tapTarget = null;
     revealCurrent(true);
   }
@@ -44,7 +49,7 @@ export function createCommandRunner(phraseElements: Element[]): (command: PageCo
         unmarkCurrent(previousElement);
         markCurrent(currentElement, command.isHighlighted);
         if (previousElement === undefined) revealInitialPhrase();
-        else runAfterPaintDelay(revealUnlessTapped);
+        else runAfterPaintDelay(revealUnlessPinned);
         break;
       }
       case 'setClipStates':

@@ -22,6 +22,11 @@ function getScrollDistance({ start, end }: BlockRange, viewportSize: number): nu
   return start - Math.max(EDGE_MARGIN_PX, Math.min(spareSize, viewportSize * LEADING_FRACTION));
 }
 
+export function isPartlyVisible(element: Element): boolean {
+  const { top, bottom, left, right } = element.getBoundingClientRect();
+  return bottom > 0 && top < innerHeight && right > 0 && left < innerWidth;
+}
+
 /** Scrolls until both phrases are visible. When they do not fit, the current one starts the view. */
 export function revealPhrases(current: Element, next: Element, isAnimated: boolean): void {
   const root = document.documentElement;

@@ -45,3 +45,15 @@ test('a tapped row keeps its position in the viewport', async ({ page }) => {
 
   expect(await row.boundingBox()).toEqual(expectedBox);
 });
+
+test('Record reveals a tapped row that was scrolled out of the list', async ({ page }) => {
+  const app = await createBook(page, BOOK);
+  await getRow(page, 3).click();
+  await page.mouse.wheel(0, 1000);
+  await waitForScrollEnd(page);
+  await expect(getRow(page, 3)).not.toBeInViewport();
+
+  await app.startRecording();
+
+  await expect(getRow(page, 3)).toBeInViewport({ ratio: 0.99 });
+});

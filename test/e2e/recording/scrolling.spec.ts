@@ -7,6 +7,8 @@ import { test } from '../../support/browser/previewTest';
 import { waitForScrollEnd } from '../../support/browser/waitForScrollEnd';
 import { DRAFT_TITLE, VERTICAL_TITLE } from '../../support/screenStates/sampleTitles';
 
+/** Long enough for Stop to interrupt the playback on a slow machine. */
+const CLIP_DURATION_MS = 4000;
 const BOOKS = [
   { direction: 'horizontal', title: DRAFT_TITLE },
   { direction: 'vertical', title: VERTICAL_TITLE },
@@ -56,4 +58,22 @@ test('recording from a tapped phrase brings the next one into view', async ({ pa
   await app.startRecording();
 
   await expect(app.bookPage.getByRole('button').nth(21)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('Play reveals a tapped phrase that was scrolled out of the viewport', async ({ page }) => {
+  const { app } = await tapPhraseAtBottomEdge(page);
+  const phrase = app.bookPage.getByRole('button').nth(20);
+  await app.startRecording();
+  await page.waitForTimeout(CLIP_DURATION_MS);
+  await app.pressButton('recording.transport.stop');
+  await page.getByText(/left to record/).waitFor();
+  await phrase.click();
+  await app.pressButton('recording.transport.stop');
+  await waitForScrollEnd(page);
+  await app.bookPage.getByRole('button').first().scrollIntoViewIfNeeded();
+  await expect(phrase).not.toBeInViewport();
+
+  await app.pressButton('recording.transport.play');
+
+  await expect(phrase.and(app.getCurrentPhrase())).toBeInViewport();
 });
