@@ -33,6 +33,7 @@ export function Touchable({
   );
 }
 
+/** `style` can override the disabled opacity. */
 export function getTouchableStyle(
   style: StyleProp<ViewStyle>,
   { isDisabled, isPressed }: { isDisabled: boolean; isPressed: boolean },

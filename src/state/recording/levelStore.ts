@@ -5,7 +5,7 @@ import { clampNumber } from '@/domain/clampNumber';
 export const LEVEL_HISTORY_LENGTH = 14;
 /** Ten levels a second, which is as often as Android's meter changes. */
 const SAMPLES_PER_LEVEL = 2;
-/** 300 ms, which is longer than a tap and the highlight that follows it. */
+/** At 50 ms a sample, this leaves at least 200 ms for a tap and the highlight that follows it. */
 const SAMPLES_PER_DELAYED_LEVEL = 6;
 const METER_FLOOR_DB = -45;
 const METER_CEILING_DB = -5;
@@ -43,7 +43,7 @@ export function createLevelListener(store: LevelStore): (levelDb: number) => voi
   };
 }
 
-/** Called when a press begins, so that its release does not wait for a render of the meter. */
+/** Called when a press begins, so that the release of a tap does not wait for the meter's render. */
 export function delayNextLevel(store: LevelStore): void {
   store.setState({ nextLevelSampleCount: SAMPLES_PER_DELAYED_LEVEL });
 }

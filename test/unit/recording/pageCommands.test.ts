@@ -34,3 +34,12 @@ test('a page that loads during a capture gets every closed phrase', async () => 
 
   expect(commands).toContainEqual({ type: 'markRecorded', startIndex: 2, endIndex: 5 });
 });
+
+test('a change of clips during a capture marks every closed phrase again', async () => {
+  const { spokenPhrases, getView } = await startCapture(3);
+  const previousView = { ...getView(), clipsByPhraseId: new Map() };
+
+  const commands = getPageCommands(spokenPhrases, getView(), previousView);
+
+  expect(commands).toContainEqual({ type: 'markRecorded', startIndex: 2, endIndex: 5 });
+});

@@ -14,7 +14,7 @@ interface TransportTouchableProps {
 }
 
 /**
- * A Touchable for use during a capture. Pressable renders its release in the task of the press,
+ * The Touchable of a transport button. Pressable renders its release in the task of the press,
  * and React Native sends the page's command only after that task, so this one has `delayPressOut`.
  */
 export function TransportTouchable({
