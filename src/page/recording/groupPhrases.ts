@@ -1,6 +1,6 @@
 import { PHRASE_CLASS, STANZA_START_CLASS } from '@/page/markupNames';
 
-import { GROUP_CLASS } from './protocol';
+import { INNER_GROUP_CLASS, OUTER_GROUP_CLASS } from './protocol';
 
 const INNER_GROUP_PHRASE_COUNT = 12;
 const OUTER_GROUP_PHRASE_COUNT = 200;
@@ -16,14 +16,14 @@ function countPhrases(node: Node): number {
 }
 
 /** A group starts at a phrase, so spaces and pictures stay with the text before them. */
-function groupChildren(parent: Element, minPhraseCount: number): void {
+function groupChildren(parent: Element, className: string, minPhraseCount: number): void {
   let group: Element | undefined;
   let groupPhraseCount = 0;
   for (const child of Array.from(parent.childNodes)) {
     const phraseCount = countPhrases(child);
     if (group === undefined || (phraseCount > 0 && groupPhraseCount >= minPhraseCount)) {
       group = parent.insertBefore(document.createElement('div'), child);
-      group.className = GROUP_CLASS;
+      group.className = className;
       groupPhraseCount = 0;
     }
     group.append(child);
@@ -48,9 +48,9 @@ export function groupPhrases(story: Element): void {
   removeMarginsBeforeStanzas(story);
   for (const block of Array.from(story.children)) {
     if (countPhrases(block) > MAX_UNDIVIDED_PHRASE_COUNT) {
-      groupChildren(block, PARAGRAPH_GROUP_PHRASE_COUNT);
+      groupChildren(block, INNER_GROUP_CLASS, PARAGRAPH_GROUP_PHRASE_COUNT);
     }
   }
-  groupChildren(story, INNER_GROUP_PHRASE_COUNT);
-  groupChildren(story, OUTER_GROUP_PHRASE_COUNT);
+  groupChildren(story, INNER_GROUP_CLASS, INNER_GROUP_PHRASE_COUNT);
+  groupChildren(story, OUTER_GROUP_CLASS, OUTER_GROUP_PHRASE_COUNT);
 }

@@ -19,7 +19,8 @@ export type PageMessage =
 /** The global function through which the page receives a PageCommand. */
 export const COMMAND_FUNCTION_NAME = 'runPageCommand';
 
-export const GROUP_CLASS = 'phrase-group';
+export const INNER_GROUP_CLASS = 'inner-group';
+export const OUTER_GROUP_CLASS = 'outer-group';
 export const CURSOR_CLASS = 'has-cursor';
 export const LOCKED_CLASS = 'is-locked';
 export const VIDEO_TILE_CLASS = 'video-tile';

@@ -79,6 +79,15 @@ function isPhraseInView(engine: BrowserEngine, index: number) {
     (box) => box.top >= 0 && box.left >= 0 && box.bottom <= innerHeight && box.right <= innerWidth)`);
 }
 
+/** Returns the ids of the phrases with a line whose lower left part hits another element. */
+function findCoveredPhraseIds(engine: BrowserEngine) {
+  return engine.evaluateExpression(`${PHRASE_ELEMENTS}.filter((element) => {
+    element.scrollIntoView({ block: 'center' });
+    return Array.from(element.getClientRects()).some(({ x, y, width, height }) =>
+      !element.contains(document.elementFromPoint(x + width * 0.2, y + height * 0.8)));
+  }).map((element) => element.id)`);
+}
+
 for (const engineName of ENGINE_NAMES) {
   test(`${engineName} keeps the current phrase in view when a font loads late`, async ({
     engines,
@@ -106,6 +115,15 @@ for (const engineName of ENGINE_NAMES) {
         await loadLongPage(engine, book, SCRIPT_WITH_BRIDGE);
 
         expect(await measurePhrasePositions(engine)).toEqual(expectedPositions);
+      });
+
+      test('lets a tap reach every phrase', async ({ engines }) => {
+        const engine = engines[engineName];
+        await loadLongPage(engine, book, SCRIPT_WITH_BRIDGE);
+
+        await runCommands(engine, { type: 'setAppearance', textSize: 12, scheme: 'light' });
+
+        expect(await findCoveredPhraseIds(engine)).toEqual([]);
       });
 
       test('scrolls a distant phrase and its successor into view', async ({ engines }) => {

@@ -1,9 +1,10 @@
 import { HIGHLIGHT_CLASS, PHRASE_CLASS, STORY_ID } from '@/page/markupNames';
 import {
   CURSOR_CLASS,
-  GROUP_CLASS,
+  INNER_GROUP_CLASS,
   LOCKED_CLASS,
   MISSING_PICTURE_CLASS,
+  OUTER_GROUP_CLASS,
   SILENT_FLAG,
   UNRECORDED_FLAG,
   VIDEO_TILE_CLASS,
@@ -19,18 +20,28 @@ function declareColors(colors: Colors): string {
 }
 
 /**
+ * Paint containment also clips, so the groups take effect only where the clip can have a margin.
+ * Chromium visits the children of every group with such a margin at each paint, so an outer group
+ * has padding instead. Negative margins cancel that padding, which then overlaps the adjacent group.
+ */
+const GROUP_RULES = `
+.${INNER_GROUP_CLASS}, .${OUTER_GROUP_CLASS} { display: contents; }
+@supports (overflow-clip-margin: 1em) {
+  .${INNER_GROUP_CLASS}, .${OUTER_GROUP_CLASS} { display: block; contain: paint; }
+  .${INNER_GROUP_CLASS} { overflow-clip-margin: 1em; pointer-events: auto; }
+  .${OUTER_GROUP_CLASS} { padding: 16px; margin: -16px; pointer-events: none; }
+  .${OUTER_GROUP_CLASS} + .${OUTER_GROUP_CLASS} { margin-block-start: -32px; }
+}`;
+
+/**
  * Added to the book's stylesheet. Phrase states only paint, so a press causes no layout. The page is
  * hidden until the first setAppearance command, so that it never flashes in the wrong scheme. Until
- * then only the title is laid out, which loads its font. Paint containment also clips,
- * so a group takes effect only where the engine can add a margin to the clip.
+ * then only the title is laid out, which loads its font.
  */
 export const RECORDING_STYLESHEET = `
 html:not([data-scheme]) { visibility: hidden; }
 html:not([data-scheme]) #${STORY_ID} :not(:first-child) { display: none; }
-.${GROUP_CLASS} { display: contents; }
-@supports (overflow-clip-margin: 1em) {
-  .${GROUP_CLASS} { display: block; contain: paint; overflow-clip-margin: 1em; }
-}
+${GROUP_RULES}
 html[data-scheme=light] { ${declareColors(light)} }
 html[data-scheme=dark] { ${declareColors(dark)} }
 body { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
